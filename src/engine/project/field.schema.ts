@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { LIMITS, type Range } from './limits';
+
+export function createRangeSchema({ min, max }: Range): z.ZodNumber {
+  const error = ({ input }: { input?: unknown }): string =>
+    `must be a number in [${min}, ${max}], got ${JSON.stringify(input)}`;
+  return z.number({ error }).min(min, { error }).max(max, { error });
+}
+
+export const idSchema = z.string().min(1).max(64);
+
+export const nameSchema = z.string().trim().min(LIMITS.nameLength.min).max(LIMITS.nameLength.max);
