@@ -1,0 +1,60 @@
+import { type ReactElement, useRef } from 'react';
+import { Platform } from 'react-native';
+
+import type { IconName } from './Icon';
+import { ListCard } from './ListCard';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+
+export interface SheetAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  description?: string;
+  destructive?: boolean;
+}
+
+interface ActionSheetProps {
+  visible: boolean;
+  title: string;
+  actions: readonly SheetAction[];
+  onClose: () => void;
+}
+
+/** Closes itself before it runs an action, so it must stay mounted while `visible` is false. */
+export function ActionSheet({ visible, title, actions, onClose }: ActionSheetProps): ReactElement {
+  const deferredAction = useRef<SheetAction | null>(null);
+
+  function selectAction(action: SheetAction): void {
+    onClose();
+    // iOS cannot present a view controller while this one is being dismissed.
+    if (Platform.OS === 'ios') {
+      deferredAction.current = action;
+    } else {
+      action.onPress();
+    }
+  }
+
+  function runDeferredAction(): void {
+    deferredAction.current?.onPress();
+    deferredAction.current = null;
+  }
+
+  return (
+    <Sheet visible={visible} title={title} onClose={onClose} onDismiss={runDeferredAction}>
+      <ListCard>
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            subtitle={action.description}
+            icon={action.icon}
+            destructive={action.destructive}
+            showChevron={false}
+            onPress={() => selectAction(action)}
+          />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}
