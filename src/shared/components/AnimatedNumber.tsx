@@ -1,0 +1,52 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { formatNumber } from '@/engine/format';
+
+import { AppText, type AppTextProps } from './AppText';
+
+const AnimatedText = Animated.createAnimatedComponent(AppText);
+const PEAK_OFFSET = 5;
+const RISE_DURATION_MS = 70;
+const SPRING_CONFIG = { mass: 0.5, damping: 14, stiffness: 360 };
+
+interface AnimatedNumberProps extends Omit<AppTextProps, 'children'> {
+  value: number;
+  format?: (value: number) => string;
+}
+
+/** Shows a new `value` at once, and springs up for an increase or down for a decrease. */
+export function AnimatedNumber({
+  value,
+  format = formatNumber,
+  style,
+  ...textProps
+}: AnimatedNumberProps): ReactElement {
+  const offsetY = useSharedValue(0);
+  const previousValue = useRef(value);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+
+  useEffect(() => {
+    const direction = Math.sign(previousValue.current - value);
+    previousValue.current = value;
+    if (direction === 0) return;
+    offsetY.set(
+      withSequence(
+        withTiming(direction * PEAK_OFFSET, { duration: RISE_DURATION_MS }),
+        withSpring(0, SPRING_CONFIG),
+      ),
+    );
+  }, [value, offsetY]);
+
+  return (
+    <AnimatedText tabular style={[style, animatedStyle]} {...textProps}>
+      {format(value)}
+    </AnimatedText>
+  );
+}

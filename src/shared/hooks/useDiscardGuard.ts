@@ -1,0 +1,34 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+export interface DiscardGuard {
+  isConfirming: boolean;
+  discardChanges: () => void;
+  keepEditing: () => void;
+  /** Call after a save and before navigating, so that the guard does not ask. */
+  allowLeaving: () => void;
+}
+
+/** Suspends any navigation that removes the screen while `isDirty`, until the user confirms it. */
+export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isLeavingAllowed.current) navigation.dispatch(data.action);
+    else setPendingAction(data.action);
+  });
+
+  return {
+    isConfirming: pendingAction !== null,
+    discardChanges: () => {
+      setPendingAction(null);
+      if (pendingAction) navigation.dispatch(pendingAction);
+    },
+    keepEditing: () => setPendingAction(null),
+    allowLeaving: () => {
+      isLeavingAllowed.current = true;
+    },
+  };
+}

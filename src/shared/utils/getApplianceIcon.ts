@@ -1,0 +1,50 @@
+import type { IconName } from '../components/Icon';
+
+const ICONS_BY_APPLIANCE_ID = new Map<string, IconName>([
+  ['compressorFridge', 'snow-outline'],
+  ['fridgeFreezer', 'snow-outline'],
+  ['compressorCoolBox', 'cube-outline'],
+  ['thermoelectricCoolBox', 'cube-outline'],
+  ['ledCeilingLights', 'bulb-outline'],
+  ['ledStrip', 'sparkles-outline'],
+  ['readingLights', 'book-outline'],
+  ['waterPump', 'water-outline'],
+  ['roofFan', 'aperture-outline'],
+  ['dieselHeater', 'flame-outline'],
+  ['gasCombiHeater', 'flame-outline'],
+  ['tankHeater', 'thermometer-outline'],
+  ['waterHeater12V', 'thermometer-outline'],
+  ['toiletFan', 'leaf-outline'],
+  ['gasAlarm', 'notifications-outline'],
+  ['phoneCharging', 'phone-portrait-outline'],
+  ['tabletCharging', 'tablet-portrait-outline'],
+  ['laptopUsbC', 'laptop-outline'],
+  ['mobileRouter', 'wifi-outline'],
+  ['starlinkMini', 'planet-outline'],
+  ['television12V', 'tv-outline'],
+  ['cpap', 'moon-outline'],
+  ['electricBlanket', 'bed-outline'],
+  ['laptopMains', 'laptop-outline'],
+  ['computerMonitor', 'desktop-outline'],
+  ['starlinkStandard', 'planet-outline'],
+  ['gamesConsole', 'game-controller-outline'],
+  ['eBikeCharger', 'bicycle-outline'],
+  ['inductionHobSingle', 'disc-outline'],
+  ['inductionHobDouble', 'disc-outline'],
+  ['travelKettle', 'cafe-outline'],
+  ['domesticKettle', 'cafe-outline'],
+  ['microwave', 'restaurant-outline'],
+  ['coffeeMachine', 'cafe-outline'],
+  ['toaster', 'restaurant-outline'],
+  ['airFryer', 'fast-food-outline'],
+  ['blender', 'nutrition-outline'],
+  ['hairDryer', 'cut-outline'],
+  ['waterHeaterMains', 'thermometer-outline'],
+  ['fanHeater', 'flame-outline'],
+  ['airConditioner', 'snow-outline'],
+]);
+
+/** Custom appliances share one icon. */
+export function getApplianceIcon(applianceId: string): IconName {
+  return ICONS_BY_APPLIANCE_ID.get(applianceId) ?? 'flash-outline';
+}
