@@ -1,0 +1,32 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { ApiError } from './apiError';
+
+const MAX_RETRY_COUNT = 1;
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  return failureCount < MAX_RETRY_COUNT && error instanceof ApiError && error.isTransient;
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry: shouldRetry },
+    // A paused mutation would place an order long after the builder left Checkout.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Drives TanStack Query's online and focus state from the device. */
+export function subscribeToDeviceState(): void {
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  });
+}
