@@ -1,0 +1,80 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.databases import create_temporary_database
+from tests.fakes.task_queue import FakeTaskQueue
+from tests.support.inbox import Inbox
+from tests.support.users import build_auth_headers, create_user
+from vanloom.app import Adapters, create_app
+from vanloom.database import Base
+from vanloom.migration import migrate_database
+from vanloom.settings import Settings
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database("test") as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture
+def settings(database_url):
+    return Settings(
+        database_url=database_url,
+        broker_url="memory://",
+        secret_key="test-secret-key-of-at-least-32-bytes",
+        sender_email="hello@vanloom.test",
+        support_email="support@vanloom.test",
+    )
+
+
+@pytest.fixture
+def task_queue():
+    return FakeTaskQueue()
+
+
+@pytest.fixture
+def app(settings, task_queue):
+    """Transactions really commit, so each test starts by emptying the tables."""
+    app = create_app(settings, Adapters(task_queue=task_queue))
+    with app.state.database.begin() as session:
+        for table in reversed(Base.metadata.sorted_tables):
+            session.execute(table.delete())
+    yield app
+    app.state.engine.dispose()
+
+
+@pytest.fixture
+def database(app):
+    return app.state.database
+
+
+@pytest.fixture
+def inbox(database, settings):
+    return Inbox(database, settings)
+
+
+@pytest.fixture
+def user(database):
+    return create_user(database, "owner@example.com")
+
+
+@pytest.fixture
+def other_user(database):
+    return create_user(database, "other@example.com")
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return TestClient(app)
+
+
+@pytest.fixture
+def client(app, settings, user):
+    return TestClient(app, headers=build_auth_headers(settings, user))
+
+
+@pytest.fixture
+def other_client(app, settings, other_user):
+    return TestClient(app, headers=build_auth_headers(settings, other_user))

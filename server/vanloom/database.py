@@ -1,0 +1,75 @@
+"""The declarative base and the session factory."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import UTC, datetime
+from typing import Any, ClassVar
+
+from pydantic_core import from_json, to_json
+from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, exc, make_url
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
+
+CONNECT_TIMEOUT_SECONDS = 3
+POOL_TIMEOUT_SECONDS = 8
+OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+
+# Handlers run `with database.begin() as session`. A session in a `yield` dependency would commit
+# after the response is sent, and deadlock the thread pool under load.
+Database = sessionmaker[Session]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        dict[str, Any]: JSONB,
+        list[dict[str, Any]]: JSONB,
+    }
+
+
+def parse_database_url(database_url: str | URL) -> URL:
+    """Select the psycopg driver, so that a plain `postgresql://` address works."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str | URL, pool_size: int = 1) -> Engine:
+    return create_engine(
+        parse_database_url(database_url),
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        json_serializer=to_json,
+        json_deserializer=from_json,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    )
+
+
+def create_session_factory(engine: Engine) -> Database:
+    return sessionmaker(engine, expire_on_commit=False)
+
+
+@contextmanager
+def open_transaction(database_url: str) -> Iterator[Session]:
+    """Run one transaction on its own connection, for commands that need no pool."""
+    engine = create_database_engine(database_url)
+    try:
+        with create_session_factory(engine).begin() as session:
+            yield session
+    finally:
+        engine.dispose()
+
+
+def get_utc_now() -> datetime:
+    return datetime.now(UTC)

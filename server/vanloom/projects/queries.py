@@ -1,0 +1,57 @@
+from sqlalchemy import select
+from sqlalchemy.orm import Session, defer
+
+from vanloom.errors import NotFoundError
+from vanloom.projects.errors import ProjectDeletedError, VersionConflictError
+from vanloom.projects.models import Project
+from vanloom.projects.schemas.sync import ProjectListResponse, ProjectResponse
+
+
+def get_owned_project(
+    session: Session, user_id: str, project_id: str, *, for_update: bool = False
+) -> Project:
+    """Return the user's project or its tombstone. Another user's project is not found."""
+    statement = select(Project).where(Project.id == project_id, Project.user_id == user_id)
+    project = session.scalar(statement.with_for_update() if for_update else statement)
+    if project is None:
+        raise NotFoundError(f"Project {project_id} was not found")
+    return project
+
+
+def check_not_deleted(project: Project) -> None:
+    if project.deleted_at is not None:
+        raise ProjectDeletedError(f"Project {project.id} was deleted")
+
+
+def load_project_list(session: Session, user_id: str) -> ProjectListResponse:
+    projects = session.scalars(
+        select(Project)
+        .where(Project.user_id == user_id)
+        .order_by(Project.updated_at.desc(), Project.id)
+        .options(defer(Project.sizing), defer(Project.cables), defer(Project.cart_lines))
+    ).all()
+    return ProjectListResponse(
+        items=[build_project_response(project) for project in projects if not project.deleted_at],
+        deleted_ids=[project.id for project in projects if project.deleted_at],
+    )
+
+
+def build_project_response(project: Project) -> ProjectResponse:
+    return ProjectResponse(
+        **project.document,
+        id=project.id,
+        user_id=project.user_id,
+        version=project.version,
+        mutation_id=project.mutation_id,
+        updated_at=project.updated_at,
+        schematic_unlocked=project.schematic_unlocked,
+        ordered_lines=project.ordered_lines,
+        ordered_cables=project.ordered_cables,
+    )
+
+
+def build_conflict_error(project: Project) -> VersionConflictError:
+    return VersionConflictError(
+        f"The stored version of project {project.id} is {project.version}",
+        project=build_project_response(project),
+    )
