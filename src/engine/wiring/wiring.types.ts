@@ -1,3 +1,6 @@
+import type { SelectedComponent } from '../components/component.types';
+import type { Diagnostic } from '../diagnostic.types';
+
 export type NodeKind =
   | 'battery'
   | 'bankBusbar'
@@ -152,6 +155,7 @@ export type CircuitId =
   | 'alternator'
   | 'solar'
   | 'mainsCharger'
+  | 'fuseBoxFeeds'
   | 'loads'
   | 'monitor'
   | 'mains';
@@ -184,4 +188,10 @@ export interface Netlist {
   /** Only those with a cable. */
   circuits: Circuit[];
   runs: Run[];
+}
+
+export interface Wiring extends Netlist {
+  /** The supporting parts, one entry per SKU. */
+  components: SelectedComponent[];
+  diagnostics: Diagnostic[];
 }

@@ -41,5 +41,6 @@ class MainsChargerSpecifications(Schema):
     charge_current_a: int
     design_fuse_a: int
     design_cable: CableRequirement
+    has_remote_terminal: bool = False
     max_terminal_mm2: float
     data_port: DataPort | None = None

@@ -22,12 +22,15 @@ class FuseSpecifications(Schema):
 
 
 class FuseHolderSpecifications(Schema):
+    """On a fuse box, `terminal_stud` takes the feed and `circuit_stud` each circuit."""
+
     fuse_family: FuseFamily
     fuse_position_count: int
     min_fuse_a: int | None = None
     max_fuse_a: int
     continuous_current_a: int | None = None
     terminal_stud: Stud | None = None
+    circuit_stud: Stud | None = None
 
 
 class DistributorSpecifications(Schema):

@@ -6,7 +6,13 @@ from vanloom.schemas import Schema
 class AccessorySpecifications(Schema):
     part_type: Literal[
         "veDirectCable",
+        "veDirectUsbCable",
         "rj45Cable",
+        "bmsExtensionPair",
+        "signalLead",
+        "chargerRelay",
+        "prechargeResistor",
+        "busbarLink",
         "programmingInterface",
         "bluetoothDongle",
         "temperatureSensor",

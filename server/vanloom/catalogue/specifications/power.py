@@ -56,4 +56,5 @@ class MonitorSpecifications(Schema):
     terminal_stud: Stud | None = None
     ve_direct_port_count: int | None = None
     supplied_fuse_a: float | None = None
+    display_lead_length_m: float | None = None
     data_port: DataPort | None = None

@@ -1,0 +1,45 @@
+import type { CableRequirement } from '@/lib/generated/api';
+
+import { createDcLoad } from './cableSize';
+import { describeRoute } from './cableText';
+import type { Draft } from './draft';
+import { sizeFeed, type Feed } from './feeds';
+import { MEGA_FIRST, MIDI_FIRST, selectBranchFuse, type FuseRequirement } from './fuseSelection';
+import type { Port } from './ports';
+import { addRun, type RunDescription } from './runs';
+import type { WiringNode } from './wiring.types';
+
+/** A device with its sized feed, to be connected to the busbars or to a fuse box. */
+export interface Branch {
+  node: WiringNode;
+  feed: Feed;
+  positive: Port;
+  /** Null for the shunt, whose supply returns through the main negative. */
+  negative: Port | null;
+}
+
+interface BranchDescription extends Pick<RunDescription, 'circuitId' | 'span' | 'remotePoint'> {
+  ports: Pick<Branch, 'positive' | 'negative'>;
+  sourceName: 'Busbars' | 'Fuse box';
+  fuseRequirement: FuseRequirement;
+  derating?: number;
+  makerCables?: readonly CableRequirement[];
+  allowsPair?: boolean;
+}
+
+export function createBranch(draft: Draft, description: BranchDescription): Branch {
+  const { ports, circuitId, span, remotePoint, sourceName, fuseRequirement, derating } =
+    description;
+  const { node } = ports.positive;
+  const { id, name } = node;
+  const runName = describeRoute({ fromName: sourceName, toName: name });
+  const run = addRun(draft, { id, name: runName, circuitId, span, remotePoint });
+  const fuse = selectBranchFuse(
+    draft.catalogue,
+    fuseRequirement,
+    draft.usesLynx ? MEGA_FIRST : MIDI_FIRST,
+  );
+  const load = createDcLoad(fuseRequirement.currentA, derating);
+  const feed = sizeFeed(draft, { id, name, run, load, fuse }, description);
+  return { node, feed, positive: ports.positive, negative: ports.negative };
+}

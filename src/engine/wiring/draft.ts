@@ -1,0 +1,70 @@
+import { listItems, type Catalogue } from '../catalogue/catalogue';
+import { sumBy } from '../collections';
+import type { SelectedComponent } from '../components/component.types';
+import type { SelectedSystem } from '../components/selectedSystem.types';
+import type { Diagnostic } from '../diagnostic.types';
+import type { OrderedCable, Project } from '../project/project.schema';
+import type { Netlist, NodeKind, WiringNode } from './wiring.types';
+
+/** The inputs of `planWiring`, and the netlist that each circuit appends to. */
+export interface Draft extends Omit<Netlist, 'circuits'> {
+  project: Project;
+  system: SelectedSystem;
+  catalogue: Catalogue;
+  /** False for plain busbars with separate fuse holders. */
+  usesLynx: boolean;
+  orderedCablesById: ReadonlyMap<string, OrderedCable>;
+  /** By SKU: the paid quantity that the plan has not used yet. */
+  unusedOrderedQty: Map<string, number>;
+  componentsBySku: Map<string, SelectedComponent>;
+  diagnostics: Diagnostic[];
+}
+
+interface NodeDescription {
+  id: string;
+  kind: NodeKind;
+  name: string;
+  detail: string;
+  /** The SKU of another brand's part is dropped, as it is not in the catalogue. */
+  sku?: string;
+  applianceId?: string;
+}
+
+/** A Lynx Smart BMS bolts to a Lynx Distributor. Otherwise paid parts take priority over the tier. */
+function shouldUseLynx(
+  { project, system, catalogue }: Pick<Draft, 'project' | 'system' | 'catalogue'>,
+  orderedQty: ReadonlyMap<string, number>,
+): boolean {
+  const countOrdered = (category: 'distributor' | 'busbar'): number =>
+    sumBy(listItems(catalogue, category), ({ sku }) => orderedQty.get(sku) ?? 0);
+  if (system.bms || countOrdered('distributor') > 0) return true;
+  const hasBusbarPair = countOrdered('busbar') >= 2;
+  return project.systemTier !== 'budget' && !hasBusbarPair;
+}
+
+export function createDraft(project: Project, system: SelectedSystem, catalogue: Catalogue): Draft {
+  const orderedQty = new Map(project.orderedLines.map(({ sku, qty }) => [sku, qty]));
+  return {
+    project,
+    system,
+    catalogue,
+    usesLynx: shouldUseLynx({ project, system, catalogue }, orderedQty),
+    orderedCablesById: new Map(project.orderedCables.map((cable) => [cable.id, cable])),
+    unusedOrderedQty: orderedQty,
+    componentsBySku: new Map(),
+    diagnostics: [],
+    nodes: [],
+    cables: [],
+    fuses: [],
+    joints: [],
+    runs: [],
+  };
+}
+
+export function addNode(draft: Draft, description: NodeDescription): WiringNode {
+  const { id, kind, name, detail, sku, applianceId = null } = description;
+  const catalogueSku = sku !== undefined && draft.catalogue.itemsBySku.has(sku) ? sku : null;
+  const node = { id, kind, name, detail, sku: catalogueSku, applianceId, terminals: [] };
+  draft.nodes.push(node);
+  return node;
+}
