@@ -1,0 +1,96 @@
+import { listItems, type ItemOf } from '../../catalogue/catalogue';
+import type { Diagnostic } from '../../diagnostic.types';
+import { USABLE_CAPACITY_FRACTION } from '../../energy/constants';
+import { formatCount } from '../../format';
+import { MAIN_ROLE_LABELS } from '../../project/labels';
+import { roundUp } from '../../rounding';
+import type { SelectedComponent } from '../component.types';
+import { formatAmount, formatPercentage } from '../reasonText';
+import type { BatteryBank, Inverter } from '../selectedSystem.types';
+import {
+  EMPTY_SELECTION,
+  requireSelected,
+  selectByRating,
+  selectRetained,
+  type Selection,
+  type SelectionContext,
+} from '../selection';
+import { createUpgradeFix } from '../upgradeFix';
+
+type MainsCharger = ItemOf<'mainsCharger'>;
+
+const MIN_CHARGE_A_PER_AH = 0.1;
+
+function getChargeA(charger: MainsCharger): number {
+  return charger.specifications.chargeCurrentA;
+}
+
+function describeCharger(
+  charger: MainsCharger,
+  bank: BatteryBank,
+  requiredA: number,
+): SelectedComponent {
+  const chargeA = getChargeA(charger);
+  const capacityText = formatAmount(bank.capacityAh, 'Ah');
+  const rechargeHours = roundUp((bank.capacityAh * USABLE_CAPACITY_FRACTION) / chargeA);
+  return {
+    role: 'mainsCharger',
+    item: charger,
+    qty: 1,
+    title: MAIN_ROLE_LABELS.mainsCharger,
+    headline: `${chargeA} A`,
+    reason: `Refills your ${capacityText} of battery from its reserve in about ${formatCount(rechargeHours, 'hour')} on hookup.`,
+    rating: { required: requiredA, provided: chargeA, unit: 'A' },
+    calculation: [
+      { label: 'Battery capacity', value: capacityText },
+      {
+        label: `${formatPercentage(MIN_CHARGE_A_PER_AH)} of that each hour`,
+        value: `${requiredA} A`,
+      },
+      { label: 'This charger delivers', value: `${chargeA} A` },
+    ],
+  };
+}
+
+function reportUndersized(
+  context: SelectionContext,
+  charger: MainsCharger,
+  recommended: MainsCharger,
+): Diagnostic {
+  return {
+    code: 'mainsChargerUndersized',
+    severity: 'warning',
+    role: 'mainsCharger',
+    message: `Your mains charger gives ${getChargeA(charger)} A, and we recommend ${getChargeA(recommended)} A for this battery.`,
+    remedy: 'It is safe, but one night on hookup may not refill the battery.',
+    fix: createUpgradeFix(context, {
+      role: 'mainsCharger',
+      item: recommended,
+      isRecommended: true,
+    }),
+  };
+}
+
+export function selectMainsCharger(
+  context: SelectionContext,
+  bank: BatteryBank,
+  inverter: Inverter | null,
+): Selection<MainsCharger | null> {
+  const { project, catalogue, retained } = context;
+  const hasInverterCharger = inverter?.category === 'inverterCharger';
+  if (hasInverterCharger && retained.mainsCharger.length === 0) return EMPTY_SELECTION;
+
+  const requiredA = roundUp(bank.capacityAh * MIN_CHARGE_A_PER_AH);
+  const tierItems = listItems(catalogue, 'mainsCharger', project.systemTier);
+  const recommended = requireSelected(
+    selectByRating(tierItems, requiredA, getChargeA),
+    'mainsCharger',
+  );
+  const charger = selectRetained(retained.mainsCharger, requiredA, getChargeA) ?? recommended;
+  const isUndersized = !hasInverterCharger && getChargeA(charger) < getChargeA(recommended);
+  return {
+    value: charger,
+    components: [describeCharger(charger, bank, requiredA)],
+    diagnostics: isUndersized ? [reportUndersized(context, charger, recommended)] : [],
+  };
+}
