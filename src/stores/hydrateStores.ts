@@ -1,5 +1,6 @@
 import type { Services } from '@/platform/services';
 
+import { installAuthInterceptors } from './authInterceptors';
 import { recordPersister } from './projectStore';
 import { restoreSession } from './sessionActions';
 
@@ -7,4 +8,5 @@ import { restoreSession } from './sessionActions';
 export async function hydrateStores(services: Services): Promise<void> {
   await recordPersister.loadRecords();
   await restoreSession(services);
+  installAuthInterceptors(services);
 }

@@ -129,3 +129,8 @@ export function dismissSyncNotice(projectId: string): void {
     setRecord(recordStore, projectId, { ...record, notice: null });
   }
 }
+
+/** Starts writing the changed records. A failure appears as the record store's `saveError`. */
+export function saveProjects(): void {
+  void recordPersister.saveRecords();
+}

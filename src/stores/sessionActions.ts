@@ -6,7 +6,7 @@ import { isTokenCurrent } from './accessToken';
 import { recordPersister, recordStore } from './projectStore';
 import { hasUnsyncedChanges } from './records/projectRecord';
 import { transformRecords } from './records/recordStore';
-import { useSessionStore } from './sessionStore';
+import { selectOwnerId, useSessionStore } from './sessionStore';
 import {
   SESSION_KEY,
   storedSessionSchema,
@@ -51,8 +51,13 @@ export function expireSession(services: Services): Promise<void> {
   return saveSession(services);
 }
 
-/** Signs out and removes everything that this device holds for `userId`. */
-export async function eraseLocalAccount(services: Services, userId: string): Promise<void> {
+/** Signs out and removes everything that this device holds for the account. */
+export async function eraseLocalAccount(services: Services): Promise<void> {
+  // The socket can expire the session before the deletion's response arrives.
+  const userId = selectOwnerId(useSessionStore.getState());
+  if (userId === null) {
+    return;
+  }
   transformRecords(recordStore, (record) => (record.ownerId === userId ? null : record));
   await signOut(services);
   await removeUserValues(userId).catch(services.crashReporter.reportError);

@@ -40,7 +40,8 @@ export function editRecord(
   project: Project,
   updatedAt: string,
 ): ProjectRecord {
-  return { ...record, project, version: record.version + 1, updatedAt, rejection: null };
+  const version = Math.max(record.version, record.pendingWrite?.version ?? 0) + 1;
+  return { ...record, project, version, updatedAt, rejection: null };
 }
 
 /** Returns null when the server cannot have the project, so that no request is needed. */

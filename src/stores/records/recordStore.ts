@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ProjectRecord, RecordMap } from './projectRecord.schema';
+import type { ProjectRecord, RecordMap, SyncNotice } from './projectRecord.schema';
 
 export interface RecordState {
   /** Every account's records, including deleted ones that await the server. */
@@ -18,6 +18,8 @@ export interface RecordChange {
   record: ProjectRecord | null;
   /** A new project that holds the edits that `record` no longer has. */
   copy?: ProjectRecord;
+  /** What to announce to the user when the change is applied. */
+  notice?: SyncNotice;
 }
 
 export function createRecordStore(): RecordStore {

@@ -1,0 +1,20 @@
+import type { PendingWrite, Rejection, Revision } from '../records/projectRecord.schema';
+
+export interface ServerState {
+  serverCopies: Revision[];
+  deletedIds: string[];
+}
+
+export type WriteResult =
+  | { status: 'accepted'; serverCopy: Revision }
+  | { status: 'conflict'; serverCopy: Revision }
+  | { status: 'deleted' }
+  | { status: 'rejected'; rejection: Rejection };
+
+/** One account's projects on the server. A method rejects when repeating the call may succeed. */
+export interface ProjectApi {
+  listProjects(): Promise<ServerState>;
+  getProject(projectId: string): Promise<ServerState>;
+  putProject(write: PendingWrite, baseVersion: number): Promise<WriteResult>;
+  deleteProject(projectId: string, baseVersion: number): Promise<WriteResult>;
+}
