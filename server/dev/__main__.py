@@ -16,6 +16,7 @@ from dev.databases import create_database_if_missing, create_temporary_database,
 from dev.processes import SERVER_DIRECTORY, SHUTDOWN_TIMEOUT_SECONDS, run_python_module
 from dev.settings import STAFF_EMAIL, DevSettings
 from vanloom.accounts.users import get_or_create_user
+from vanloom.catalogue.seed import seed_catalogue
 from vanloom.database import open_transaction, parse_database_url
 from vanloom.logging_config import configure_logging
 from vanloom.migration import migrate_database
@@ -76,6 +77,7 @@ def _prepare_environment(stack: ExitStack, *, is_temporary: bool) -> DevSettings
 def _seed_database(database_url: str) -> None:
     with open_transaction(database_url) as session:
         get_or_create_user(session, STAFF_EMAIL).is_staff = True
+        seed_catalogue(session)
 
 
 def _reset_broker_queue(broker_url: str) -> None:

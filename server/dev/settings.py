@@ -1,3 +1,4 @@
+import re
 from pathlib import Path
 
 from pydantic import PositiveInt, SecretStr
@@ -17,4 +18,8 @@ class DevSettings(Settings):
     support_email: Mailbox = "support@vanloom.test"
     # Browser tests sign in hundreds of addresses from loopback.
     code_requests_per_client: PositiveInt = 10_000
+    # A development build, Expo Go or the browser preview.
+    payment_return_url_pattern: re.Pattern[str] = re.compile(
+        r"(vanloom://|exps?://[\w.:-]+/|http://(localhost|[\d.]+):\d+/)[\w/-]*", re.ASCII
+    )
     log_level: LogLevel = "WARNING"

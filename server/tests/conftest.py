@@ -2,7 +2,10 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.databases import create_temporary_database
+from dev.local_storage import LocalStorage
+from tests.fakes.payment_gateway import FakePaymentGateway
 from tests.fakes.task_queue import FakeTaskQueue
+from tests.support.catalogue import insert_seed_products
 from tests.support.inbox import Inbox
 from tests.support.users import build_auth_headers, create_user
 from vanloom.app import Adapters, create_app
@@ -35,9 +38,20 @@ def task_queue():
 
 
 @pytest.fixture
-def app(settings, task_queue):
+def gateway(tmp_path):
+    return FakePaymentGateway(tmp_path)
+
+
+@pytest.fixture
+def storage(tmp_path):
+    return LocalStorage(tmp_path)
+
+
+@pytest.fixture
+def app(settings, task_queue, storage, gateway):
     """Transactions really commit, so each test starts by emptying the tables."""
-    app = create_app(settings, Adapters(task_queue=task_queue))
+    adapters = Adapters(task_queue=task_queue, storage=storage, payment_gateway=gateway)
+    app = create_app(settings, adapters)
     with app.state.database.begin() as session:
         for table in reversed(Base.metadata.sorted_tables):
             session.execute(table.delete())
@@ -48,6 +62,11 @@ def app(settings, task_queue):
 @pytest.fixture
 def database(app):
     return app.state.database
+
+
+@pytest.fixture
+def catalogue(database):
+    insert_seed_products(database)
 
 
 @pytest.fixture

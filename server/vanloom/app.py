@@ -9,6 +9,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from vanloom import health
 from vanloom.accounts import endpoints as accounts
 from vanloom.auth import endpoints as auth
+from vanloom.catalogue import endpoints as catalogue
 from vanloom.database import create_database_engine, create_session_factory
 from vanloom.error_handler import add_error_handlers
 from vanloom.errors import ServiceUnavailableError, ValidationFailedError, describe_errors
@@ -16,8 +17,11 @@ from vanloom.events import endpoints as events
 from vanloom.events.broadcaster import EventBroadcaster
 from vanloom.middleware.body_limit import BodyLimitMiddleware, BodyTooLargeError
 from vanloom.middleware.request_log import RequestLogMiddleware
+from vanloom.orders import endpoints as orders
+from vanloom.payments.gateway import PaymentGateway
 from vanloom.projects import endpoints as projects
 from vanloom.settings import Settings
+from vanloom.storage.file_storage import FileStorage
 from vanloom.task_queue import TaskQueue, submit_tasks_on_commit
 
 ROUTERS = (
@@ -25,6 +29,8 @@ ROUTERS = (
     auth.router,
     accounts.router,
     projects.router,
+    catalogue.router,
+    orders.router,
     events.router,
 )
 
@@ -34,6 +40,8 @@ class Adapters:
     """The external systems that an entry point supplies."""
 
     task_queue: TaskQueue
+    storage: FileStorage
+    payment_gateway: PaymentGateway | None
 
 
 def create_unconfigured_app() -> FastAPI:
@@ -61,6 +69,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.database = create_session_factory(app.state.engine)
     app.state.broadcaster = EventBroadcaster(settings.database_url)
     app.state.task_queue = adapters.task_queue
+    app.state.storage = adapters.storage
+    app.state.payment_gateway = adapters.payment_gateway
     submit_tasks_on_commit(app.state.database, adapters.task_queue)
 
     add_error_handlers(app)

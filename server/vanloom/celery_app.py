@@ -8,11 +8,13 @@ from vanloom.database import create_database_engine, create_session_factory
 from vanloom.logging_config import configure_logging
 from vanloom.mail.delivery import send_pending_emails
 from vanloom.mail.mailer import Mailer
+from vanloom.orders.settlement import settle_stale_orders
+from vanloom.payments.gateway import PaymentGateway
 from vanloom.settings import Settings
 from vanloom.task_queue import TaskName
 
 
-def create_celery_app(settings: Settings, mailer: Mailer) -> Celery:
+def create_celery_app(settings: Settings, mailer: Mailer, gateway: PaymentGateway | None) -> Celery:
     app = Celery("vanloom", broker=settings.broker_url)
     app.conf.update(broker_connection_max_retries=None, worker_prefetch_multiplier=1)
     signals.setup_logging.connect(lambda **_: configure_logging(settings.log_level), weak=False)
@@ -38,6 +40,12 @@ def create_celery_app(settings: Settings, mailer: Mailer) -> Celery:
         TaskName.DELETE_EXPIRED_SIGN_IN_DATA,
         lambda: delete_expired_sign_in_data(database),
         interval_seconds=600,
+    )
+    _add_task(
+        app,
+        TaskName.SETTLE_STALE_ORDERS,
+        lambda: settle_stale_orders(database, gateway),
+        interval_seconds=15,
     )
     return app
 

@@ -8,7 +8,7 @@ import click
 from vanloom.accounts.schemas import normalise_email
 from vanloom.accounts.users import get_or_create_user
 from vanloom.app import create_unconfigured_app
-from vanloom.catalogue.seed import load_seed_catalogue
+from vanloom.catalogue.seed import load_seed_catalogue, seed_catalogue
 from vanloom.database import open_transaction
 from vanloom.migration import migrate_database
 from vanloom.settings import DatabaseSettings, load_settings
@@ -25,6 +25,13 @@ def main() -> None:
 def run_migrations() -> None:
     """Upgrade the database to the latest revision."""
     migrate_database(_get_database_url())
+
+
+@main.command("seed")
+def run_seeding() -> None:
+    """Load the catalogue's seed files. Prices, stock, bulk tiers and photos are kept."""
+    with open_transaction(_get_database_url()) as session:
+        seed_catalogue(session)
 
 
 @main.command("grant-staff")

@@ -1,5 +1,6 @@
 """Settings from environment variables. docs/deployment.md describes each one."""
 
+import re
 from typing import Annotated, Literal, TypeVar
 
 from pydantic import Field, PositiveInt, SecretStr, ValidationError
@@ -23,6 +24,7 @@ class Settings(DatabaseSettings):
     support_email: Mailbox
     code_requests_per_address: PositiveInt = 5
     code_requests_per_client: PositiveInt = 30
+    payment_return_url_pattern: re.Pattern[str] = re.compile(r"vanloom://[\w/-]*", re.ASCII)
     log_level: LogLevel = "INFO"
 
 

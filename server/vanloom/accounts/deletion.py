@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session
 from vanloom.accounts.models import User
 from vanloom.database import Database
 from vanloom.events.publisher import publish_event
+from vanloom.orders.erasure import erase_order_details, has_open_orders
 from vanloom.projects.models import Project
 from vanloom.task_queue import TaskName, schedule_task
 
@@ -28,5 +29,7 @@ def erase_deleted_accounts(database: Database) -> None:
 
 
 def _erase_account(session: Session, user_id: str) -> None:
+    if not has_open_orders(session, user_id):
+        erase_order_details(session, user_id)
+        session.execute(update(User).where(User.id == user_id).values(email=None))
     session.execute(delete(Project).where(Project.user_id == user_id))
-    session.execute(update(User).where(User.id == user_id).values(email=None))

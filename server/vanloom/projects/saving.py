@@ -6,8 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from vanloom.accounts.models import User
-from vanloom.auth.errors import UnauthorizedError
+from vanloom.accounts.users import lock_active_user
 from vanloom.events.publisher import publish_event
 from vanloom.projects.errors import ProjectLimitError
 from vanloom.projects.models import Project
@@ -26,7 +25,7 @@ MAX_PROJECT_COUNT = 200
 def store_project(
     session: Session, user_id: str, project_id: str, request: ProjectRequest
 ) -> ProjectResponse:
-    _lock_active_user(session, user_id)
+    lock_active_user(session, user_id)
     values = _build_column_values(request)
     project = session.scalar(
         insert(Project)
@@ -62,13 +61,6 @@ def _build_column_values(request: ProjectRequest) -> dict[str, Any]:
         "cables": request.cables,
         "cart_lines": request.cart_lines,
     }
-
-
-def _lock_active_user(session: Session, user_id: str) -> None:
-    """Serialise the user's inserts with each other and with account deletion."""
-    statement = select(User.id).where(User.id == user_id, ~User.deletion_requested)
-    if session.scalar(statement.with_for_update(key_share=True)) is None:
-        raise UnauthorizedError
 
 
 def _check_project_count(session: Session, user_id: str) -> None:
