@@ -1,0 +1,33 @@
+import { secondsInMinute } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/shared/components/Button';
+
+interface ResendButtonProps {
+  delaySeconds: number;
+  isSending: boolean;
+  onPress: () => void;
+}
+
+function formatCountdown(totalSeconds: number): string {
+  const seconds = String(totalSeconds % secondsInMinute).padStart(2, '0');
+  return `${Math.floor(totalSeconds / secondsInMinute)}:${seconds}`;
+}
+
+export function ResendButton({
+  delaySeconds,
+  isSending,
+  onPress,
+}: ResendButtonProps): ReactElement {
+  const isWaiting = delaySeconds > 0;
+  return (
+    <Button
+      label={isWaiting ? `Send a new code in ${formatCountdown(delaySeconds)}` : 'Send a new code'}
+      variant="secondary"
+      icon={isWaiting ? 'time-outline' : 'refresh'}
+      disabled={isWaiting}
+      loading={isSending}
+      onPress={onPress}
+    />
+  );
+}
