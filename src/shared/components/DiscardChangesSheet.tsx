@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import type { DiscardGuard } from '../hooks/useDiscardGuard';
 import { ConfirmationSheet } from './ConfirmationSheet';
 
-export function DiscardChangesSheet({ guard }: { guard: DiscardGuard }): ReactElement {
+export function DiscardChangesSheet({
+  guard,
+}: {
+  guard: Omit<DiscardGuard, 'allowLeaving'>;
+}): ReactElement {
   return (
     <ConfirmationSheet
       visible={guard.isConfirming}

@@ -5,6 +5,7 @@ import Svg, { G } from 'react-native-svg';
 
 import type { Category } from '@/engine/catalogue/catalogue';
 import type { CatalogueItem } from '@/lib/generated/api';
+import { httpClient } from '@/lib/httpClient';
 import { colors, illustrationColors, radii } from '@/lib/theme';
 
 import {
@@ -40,7 +41,7 @@ export function ProductImage({
       {imageUrl ? (
         <Image
           alt=""
-          source={imageUrl}
+          source={httpClient.getUri({ url: imageUrl })}
           contentFit="contain"
           onLoad={() => setLoadedUrl(imageUrl)}
           style={[StyleSheet.absoluteFill, loadedUrl === imageUrl && styles.loadedPhoto]}

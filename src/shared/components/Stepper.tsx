@@ -18,6 +18,8 @@ interface StepperProps {
   onIncrease: () => void;
   canDecrease?: boolean;
   canIncrease?: boolean;
+  /** Turns the decrease button into a remove button with this name. */
+  removeLabel?: string;
 }
 
 interface StepButtonProps {
@@ -49,13 +51,14 @@ export function Stepper({
   onIncrease,
   canDecrease = true,
   canIncrease = true,
+  removeLabel,
 }: StepperProps): ReactElement {
   return (
     <View style={styles.stepper}>
       <View style={styles.track} />
       <StepButton
-        icon="remove"
-        label={`Decrease ${label}`}
+        icon={removeLabel ? 'trash-outline' : 'remove'}
+        label={removeLabel ?? `Decrease ${label}`}
         disabled={!canDecrease}
         onPress={onDecrease}
       />

@@ -10,11 +10,6 @@ export const GLOSSARY = {
     explanation:
       'Amp-hours measure how much a battery holds, and each 100 Ah gives you about 1,000 Wh to use.',
   },
-  watt: {
-    question: 'Where do I find the watts?',
-    explanation:
-      'Look for a figure in W on the label or charger, or multiply its volts by its amps.',
-  },
   acDc: {
     question: 'Is mine 12 V or 230 V?',
     explanation:

@@ -31,7 +31,7 @@ function stripUnit(text: string, unit: string): string {
 }
 
 /** Returns the number in `text`, or the message to show beside the field. */
-export function validateNumberInput(text: string, rule: NumberInputRule): ValidationResult {
+function validateNumberInput(text: string, rule: NumberInputRule): ValidationResult {
   const { range, subject, unit = '', integer = false } = rule;
   const isInRange = (value: number): boolean => value >= range.min && value <= range.max;
   const rangeText =
@@ -62,4 +62,14 @@ export function createNumberInputSchema(rule: NumberInputRule): z.ZodType<number
     context.addIssue({ code: 'custom', message: result.message });
     return z.NEVER;
   });
+}
+
+/** As `createNumberInputSchema`, but blank text gives null. */
+export function createOptionalNumberInputSchema(
+  rule: NumberInputRule,
+): z.ZodType<number | null, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(createNumberInputSchema(rule).nullable());
 }
