@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Energy } from '@/engine/energy/dailyEnergy';
+import { formatNumber } from '@/engine/format';
+import { colors, layout, radii, shadows, spacing, type TextColor } from '@/lib/theme';
+import { AnimatedNumber } from '@/shared/components/AnimatedNumber';
+import { AppText } from '@/shared/components/AppText';
+import { Button } from '@/shared/components/Button';
+
+import { EnergyBreakdown } from './EnergyBreakdown';
+
+interface EnergyBarProps {
+  energy: Energy;
+  batteryAh: number;
+  onOpenResults: () => void;
+}
+
+interface LiveFigureProps {
+  value: number;
+  unit: string;
+  caption: string;
+  color: TextColor;
+}
+
+function LiveFigure({ value, unit, caption, color }: LiveFigureProps): ReactElement {
+  return (
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      aria-label={`${formatNumber(value)} ${unit} ${caption}`}
+    >
+      <View style={styles.figure}>
+        <AnimatedNumber value={value} variant="figure" color={color} />
+        <AppText variant="captionStrong" color="inverseMuted">
+          {` ${unit}`}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="inverseMuted">
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+export function EnergyBar({ energy, batteryAh, onOpenResults }: EnergyBarProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.md) }]}>
+      <EnergyBreakdown energy={energy} />
+      <View style={styles.summary}>
+        <LiveFigure value={energy.dailyWh} unit="Wh" caption="each day" color="inverse" />
+        <LiveFigure value={batteryAh} unit="Ah" caption="battery" color="inverseAccent" />
+        <Button
+          label="Results"
+          size="compact"
+          trailingIcon="arrow-forward"
+          onPress={onOpenResults}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: spacing.md,
+    marginHorizontal: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
+    borderRadius: radii.card + spacing.xs,
+    backgroundColor: colors.inverseSurface,
+    ...shadows.floating,
+  },
+  summary: { ...layout.rowBetween, rowGap: spacing.sm },
+  figure: { flexDirection: 'row', alignItems: 'baseline' },
+  button: { boxShadow: 'none' },
+});
