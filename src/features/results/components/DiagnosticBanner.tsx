@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ROOF_LIMITS_SOLAR_CODE } from '@/engine/components/solar/checkSolarSize';
+import type { Diagnostic } from '@/engine/diagnostic.types';
+import { summariseDrivingNeed } from '@/engine/forecast/drivingNeed';
+import type { Project } from '@/engine/project/project.schema';
+import { applyChanges } from '@/engine/project/projectChange';
+import { Banner } from '@/shared/components/Banner';
+import type { ButtonAction } from '@/shared/components/Button';
+import { usePlan } from '@/shared/hooks/usePlan';
+import { updateProjectWithUndo } from '@/shared/utils/updateProjectWithUndo';
+
+interface DiagnosticBannerProps {
+  project: Project;
+  diagnostic: Diagnostic;
+}
+
+export function DiagnosticBanner({ project, diagnostic }: DiagnosticBannerProps): ReactElement {
+  const navigation = useNavigation();
+  const plan = usePlan(project);
+  const projectId = project.id;
+  const { code, severity, message, remedy, fix, runId } = diagnostic;
+  const isRoofLimit = code === ROOF_LIMITS_SOLAR_CODE;
+
+  function selectAction(): ButtonAction | undefined {
+    if (fix) {
+      const applyFix = (current: Project): Project => applyChanges(current, fix.changes);
+      return {
+        label: fix.label,
+        onPress: () => updateProjectWithUndo(projectId, applyFix, 'Your plan has been updated.'),
+      };
+    }
+    if (runId) {
+      return {
+        label: 'Change the length',
+        onPress: () => navigation.navigate('CableLength', { projectId, runId }),
+      };
+    }
+    if (isRoofLimit) {
+      return {
+        label: 'See the forecast',
+        onPress: () => navigation.navigate('Forecast', { projectId }),
+      };
+    }
+    return undefined;
+  }
+
+  return (
+    <Banner
+      tone={severity}
+      title={message}
+      message={isRoofLimit ? `${remedy} ${summariseDrivingNeed(project, plan)}` : remedy}
+      action={selectAction()}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Project } from '@/engine/project/project.schema';
+import { layout } from '@/lib/theme';
+import { ProjectSyncNotice } from '@/shared/components/ProjectSyncNotice';
+import { StorageNotices } from '@/shared/components/StorageNotices';
+import { useCart } from '@/shared/hooks/useCart';
+import { usePlan } from '@/shared/hooks/usePlan';
+
+import { DiagnosticBanner } from './DiagnosticBanner';
+import { PassedChecks } from './PassedChecks';
+import { PlanTotals } from './PlanTotals';
+
+export function PlanOverview({ project }: { project: Project }): ReactElement {
+  const plan = usePlan(project);
+  const { totalPence } = useCart(project);
+  const hasError = plan.diagnostics.some(({ severity }) => severity === 'error');
+
+  return (
+    <View style={layout.stack}>
+      <StorageNotices />
+      <ProjectSyncNotice projectId={project.id} />
+      {!hasError && <PassedChecks plan={plan} />}
+      {plan.diagnostics.map((diagnostic) => (
+        <DiagnosticBanner
+          key={`${diagnostic.runId}:${diagnostic.message}`}
+          project={project}
+          diagnostic={diagnostic}
+        />
+      ))}
+      <PlanTotals plan={plan} totalPence={totalPence} />
+    </View>
+  );
+}
