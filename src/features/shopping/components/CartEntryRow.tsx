@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { sizes } from '@/lib/theme';
+import { Badge } from '@/shared/components/Badge';
+import { Button } from '@/shared/components/Button';
+import { ListRow } from '@/shared/components/ListRow';
+import { ProductImage } from '@/shared/components/ProductImage';
+
+import { setLineQuantity } from '../utils/cartActions';
+import type { CartEntry } from '../utils/cartSections';
+import { describeProtection } from '../utils/cartText';
+import { PayableLineRow } from './PayableLineRow';
+
+interface CartEntryRowProps {
+  projectId: string;
+  entry: CartEntry;
+}
+
+export function CartEntryRow({
+  projectId,
+  entry: { status, line },
+}: CartEntryRowProps): ReactElement {
+  const { sku, item, plannedQty, orderedQty } = line;
+  const image = <ProductImage item={item} size={sizes.touchTarget} />;
+
+  switch (status) {
+    case 'payable':
+      return <PayableLineRow projectId={projectId} line={line} />;
+    case 'paid':
+      return (
+        <ListRow
+          leading={image}
+          title={`${orderedQty} × ${item.name}`}
+          trailing={<Badge label="Paid" tone="success" icon="checkmark" />}
+        />
+      );
+    case 'removed':
+      return (
+        <ListRow
+          leading={image}
+          title={item.name}
+          subtitle={describeProtection(line) ?? `Your plan needs ${plannedQty}.`}
+          trailing={
+            <Button
+              label="Put back"
+              aria-label={`Put back ${item.name}`}
+              variant="secondary"
+              size="compact"
+              onPress={() => setLineQuantity(projectId, sku, plannedQty - orderedQty)}
+            />
+          }
+        />
+      );
+  }
+}

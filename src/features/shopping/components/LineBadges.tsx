@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber } from '@/engine/format';
+import type { CartLine } from '@/engine/pricing/cart.types';
+import { spacing } from '@/lib/theme';
+import { Badge } from '@/shared/components/Badge';
+import { StockBadge } from '@/shared/components/StockBadge';
+
+import { formatBulkTier } from '../utils/cartText';
+
+export function LineBadges({ line }: { line: CartLine }): ReactElement {
+  const { item, qty, plannedQty, orderedQty, bulkTier, nextBulkTier } = line;
+
+  return (
+    <View style={styles.badges}>
+      {bulkTier && <Badge label={formatBulkTier(bulkTier)} tone="success" />}
+      {nextBulkTier && (
+        <Badge
+          label={`Add ${nextBulkTier.minQty - qty} for ${formatNumber(nextBulkTier.pct, 2)}% off`}
+          tone="neutral"
+        />
+      )}
+      <StockBadge stock={item.stock} qty={qty} />
+      {orderedQty > 0 && <Badge label={`${orderedQty} already ordered`} tone="info" />}
+      {qty + orderedQty < plannedQty && (
+        <Badge label={`Your plan needs ${plannedQty}`} tone="warning" />
+      )}
+      {plannedQty === 0 && <Badge label="Added by you" tone="info" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});
