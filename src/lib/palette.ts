@@ -74,3 +74,29 @@ export const seriesColors = [
   illustrationColors.paleBlue,
   illustrationColors.steel,
 ] as const;
+
+/** The colours of the schematic and of the PDF. */
+export const drawingPalette = {
+  paper: colors.card as string,
+  surface: colors.white,
+  outline: '#B9AC86',
+  rule: colors.borderStrong,
+  text: colors.text,
+  secondaryText: colors.textSecondary,
+  mutedText: colors.textMuted,
+  accent: colors.accent,
+  accentTint: colors.accentTint,
+  infoTint: tones.info.background,
+  errorTint: tones.error.background,
+  wires: {
+    positive: conductorColors.positive,
+    negative: conductorColors.negative,
+    mains: conductorColors.mains,
+    // Darker than the bond's line colour elsewhere, for white text at a contrast of 4.5.
+    earth: tones.success.foreground,
+    data: conductorColors.data,
+    fault: tones.error.foreground,
+  },
+};
+
+export type DrawingPalette = typeof drawingPalette;

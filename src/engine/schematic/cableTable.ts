@@ -1,0 +1,28 @@
+import { formatNumber } from '../format';
+import type { Cable, Circuit, Netlist } from '../wiring/wiring.types';
+
+const NOT_APPLICABLE = '–';
+
+export interface CircuitCables extends Circuit {
+  cables: Cable[];
+}
+
+export function groupCablesByCircuit({ circuits, cables }: Netlist): CircuitCables[] {
+  return circuits.map((circuit) => ({
+    ...circuit,
+    cables: cables.filter(({ circuitId }) => circuitId === circuit.id),
+  }));
+}
+
+export function formatFuse({ fuseA }: Cable): string {
+  return fuseA === null ? NOT_APPLICABLE : `${fuseA} A`;
+}
+
+export function formatDrop({ dropPct }: Cable): string {
+  return dropPct === null ? NOT_APPLICABLE : `${formatNumber(dropPct, 1)}%`;
+}
+
+/** True for a cut length that the builder has not measured yet. */
+export function isLengthEstimated({ runId, lengthSource }: Cable): boolean {
+  return runId !== null && lengthSource !== 'measured';
+}

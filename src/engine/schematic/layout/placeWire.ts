@@ -1,0 +1,95 @@
+import type { Cable, Joint } from '../../wiring/wiring.types';
+import type { Point } from '../geometry';
+import { LINE_HEIGHT } from '../metrics';
+import type { Annotation, Wire } from '../schematic.types';
+import { getStrokeWidth, getWireStyle } from '../wireStyle';
+import { annotateCable, type CaptionPlacement, createCaption } from './annotations';
+import { type Draft, getCable, getNode, getSectionIndex } from './draft';
+import { LINK_HEIGHT } from './spacing';
+import { annotateTerminal } from './terminalTags';
+
+const JOINT_STROKE_WIDTH = 12;
+
+export type Polyline = [Point, Point, ...Point[]];
+
+export interface Route {
+  /** From the cable's `fromTerminal` to its `toTerminal`. */
+  points: Polyline;
+  labelCentre: Point;
+  captionPlacement: CaptionPlacement;
+}
+
+/** A straight route whose label is near the end. */
+export function routeVertically(
+  x: number,
+  startY: number,
+  endY: number,
+  captionPlacement: 'left' | 'right',
+): Route {
+  const labelY = endY - (Math.sign(endY - startY) * LINK_HEIGHT) / 2;
+  const points: Polyline = [
+    { x, y: startY },
+    { x, y: endY },
+  ];
+  return { points, labelCentre: { x, y: labelY }, captionPlacement };
+}
+
+/** Prepends a horizontal segment from `startX` to a vertical `route`. */
+export function prependCorner(startX: number, route: Route): Route {
+  return { ...route, points: [{ x: startX, y: route.points[0].y }, ...route.points] };
+}
+
+function annotateTerminals(draft: Draft, link: Cable | Joint, points: Polyline): Annotation[] {
+  const [first, second] = points;
+  const [last = second, penultimate = first] = [...points].reverse();
+  const fromKind = getNode(draft, link.fromNode).kind;
+  const toKind = getNode(draft, link.toNode).kind;
+  return [
+    ...annotateTerminal(fromKind, link.fromTerminal, { start: first, end: second }),
+    ...annotateTerminal(toKind, link.toTerminal, { start: last, end: penultimate }),
+  ];
+}
+
+function identifyWire(
+  draft: Draft,
+  { id, fromNode, toNode }: Cable | Joint,
+): Pick<Wire, 'id' | 'fromNode' | 'toNode' | 'sectionIndex'> {
+  return { id, fromNode, toNode, sectionIndex: getSectionIndex(draft) };
+}
+
+export function placeWire(draft: Draft, cableId: string, route: Route): Wire {
+  const cable = getCable(draft, cableId);
+  const wire = {
+    ...identifyWire(draft, cable),
+    style: getWireStyle(cable),
+    strokeWidth: getStrokeWidth(cable),
+    points: route.points,
+    annotations: [
+      ...annotateTerminals(draft, cable, route.points),
+      ...annotateCable(cable, route.labelCentre, route.captionPlacement),
+    ],
+  };
+  draft.wires.push(wire);
+  return wire;
+}
+
+/** Draws a bolted joint as a bar that rises from `start` to `endY`. */
+export function placeJoint(draft: Draft, joint: Joint, start: Point, endY: number): void {
+  const points: Polyline = [start, { x: start.x, y: endY }];
+  const isPositive = joint.fromTerminal.polarity === 'positive';
+  const x = start.x + (isPositive ? -JOINT_STROKE_WIDTH : JOINT_STROKE_WIDTH);
+  const captions = ['Bolted,', 'no cable'].map((text, index) =>
+    createCaption(
+      text,
+      { x, y: start.y - LINK_HEIGHT + index * LINE_HEIGHT },
+      isPositive ? 'end' : 'start',
+    ),
+  );
+  draft.wires.push({
+    ...identifyWire(draft, joint),
+    style: joint.fromTerminal.polarity,
+    strokeWidth: JOINT_STROKE_WIDTH,
+    points,
+    annotations: [...annotateTerminals(draft, joint, points), ...captions],
+  });
+}
