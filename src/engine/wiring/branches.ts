@@ -3,8 +3,9 @@ import type { CableRequirement } from '@/lib/generated/api';
 import { createDcLoad } from './cableSize';
 import { describeRoute } from './cableText';
 import type { Draft } from './draft';
-import { sizeFeed, type Feed } from './feeds';
+import { createFeed, type Feed } from './feeds';
 import { MEGA_FIRST, MIDI_FIRST, selectBranchFuse, type FuseRequirement } from './fuseSelection';
+import { preferOrderedFuse } from './orderedFuse';
 import type { Port } from './ports';
 import { addRun, type RunDescription } from './runs';
 import type { WiringNode } from './wiring.types';
@@ -25,6 +26,8 @@ interface BranchDescription extends Pick<RunDescription, 'circuitId' | 'span' | 
   derating?: number;
   makerCables?: readonly CableRequirement[];
   allowsPair?: boolean;
+  /** True where no maker specifies the fuse, so that a larger paid one may stay. */
+  keepsOrderedFuse?: boolean;
 }
 
 export function createBranch(draft: Draft, description: BranchDescription): Branch {
@@ -34,12 +37,12 @@ export function createBranch(draft: Draft, description: BranchDescription): Bran
   const { id, name } = node;
   const runName = describeRoute({ fromName: sourceName, toName: name });
   const run = addRun(draft, { id, name: runName, circuitId, span, remotePoint });
-  const fuse = selectBranchFuse(
-    draft.catalogue,
-    fuseRequirement,
-    draft.usesLynx ? MEGA_FIRST : MIDI_FIRST,
-  );
+  const families = draft.usesLynx ? MEGA_FIRST : MIDI_FIRST;
+  const requiredFuse = selectBranchFuse(draft.catalogue, fuseRequirement, families);
+  const fuse = description.keepsOrderedFuse
+    ? preferOrderedFuse(draft, id, requiredFuse, ['blade', ...families])
+    : requiredFuse;
   const load = createDcLoad(fuseRequirement.currentA, derating);
-  const feed = sizeFeed(draft, { id, name, run, load, fuse }, description);
+  const feed = createFeed(draft, { id, name, run, load, fuse }, description);
   return { node, feed, positive: ports.positive, negative: ports.negative };
 }

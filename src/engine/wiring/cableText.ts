@@ -19,11 +19,17 @@ const TERMINATION_NAMES: Record<Termination['kind'], string> = {
   plug: 'Plug',
 };
 
+const NUMBERED_NAME = / #?\d+$/;
 const SENTENCE_CASE = /^[A-Z][a-z/-]+( [^A-Z]|$)/;
 
 /** Returns `name` for use inside a sentence. "DC-DC charger" and "Starlink Mini" keep their case. */
 export function formatInlineName(name: string): string {
   return SENTENCE_CASE.test(name) ? name.charAt(0).toLowerCase() + name.slice(1) : name;
+}
+
+/** Returns "the solar controller", but "battery 2": a numbered part takes no article. */
+export function formatDefiniteName(name: string): string {
+  return NUMBERED_NAME.test(name) ? formatInlineName(name) : `the ${formatInlineName(name)}`;
 }
 
 export function describeRoute({ fromName, toName }: Pick<Cable, 'fromName' | 'toName'>): string {

@@ -14,7 +14,7 @@ export interface Draft extends Omit<Netlist, 'circuits'> {
   /** False for plain busbars with separate fuse holders. */
   usesLynx: boolean;
   orderedCablesById: ReadonlyMap<string, OrderedCable>;
-  /** By SKU: the paid quantity that the plan has not used yet. */
+  /** By SKU: the paid single units that the plan has not used yet. */
   unusedOrderedQty: Map<string, number>;
   componentsBySku: Map<string, SelectedComponent>;
   diagnostics: Diagnostic[];
@@ -43,7 +43,12 @@ function shouldUseLynx(
 }
 
 export function createDraft(project: Project, system: SelectedSystem, catalogue: Catalogue): Draft {
-  const orderedQty = new Map(project.orderedLines.map(({ sku, qty }) => [sku, qty]));
+  const orderedQty = new Map(
+    project.orderedLines.map(({ sku, qty }) => [
+      sku,
+      qty * (catalogue.itemsBySku.get(sku)?.packQuantity ?? 1),
+    ]),
+  );
   return {
     project,
     system,

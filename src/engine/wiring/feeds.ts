@@ -35,12 +35,14 @@ interface FuseMount {
   position: string;
 }
 
-export function sizeFeed(
+/** Sizes a circuit's cable to its fuse, and adds that fuse to the parts. */
+export function createFeed(
   draft: Draft,
   { id, name, run, load, fuse }: Omit<Feed, 'size'>,
   options: Partial<Pick<SizeRequirement, 'lengthM' | 'makerCables' | 'allowsPair'>> = {},
 ): Feed {
   const { lengthM = run.lengthM, makerCables, allowsPair } = options;
+  if (fuse) addFuseComponent(draft, fuse, name);
   const requiredSize = fuse
     ? selectCableSize({ load, lengthM, minAmpacityA: fuse.ratingA, makerCables, allowsPair })
     : createOverloadedSize(load.currentA);
@@ -103,7 +105,6 @@ function addFuse(draft: Draft, feed: Feed, selection: FuseSelection, mount: Fuse
     protects: feed.name,
   };
   draft.fuses.push(fuse);
-  addFuseComponent(draft, selection, feed.name);
   return fuse;
 }
 

@@ -65,15 +65,17 @@ export function selectFuse(
   catalogue: Catalogue,
   requirement: FuseRequirement,
   families: readonly FuseFamily[],
+  isEligible?: (sku: string) => boolean,
 ): FuseSelection | null {
   const { currentA, maxRatingA = Infinity, minInterruptA = 0 } = requirement;
   const standardRatingA = findStandardRatingA(requirement);
   for (const family of families) {
     const item = listFuses(catalogue, family).find(
-      ({ specifications }) =>
+      ({ sku, specifications }) =>
         specifications.ratedCurrentA >= standardRatingA &&
         (specifications.maxContinuousLoadAt20CA ?? Infinity) >= currentA &&
-        specifications.interruptRatingA >= minInterruptA,
+        specifications.interruptRatingA >= minInterruptA &&
+        (isEligible?.(sku) ?? true),
     );
     if (item && item.specifications.ratedCurrentA <= maxRatingA) {
       return { item, family, ratingA: item.specifications.ratedCurrentA, requirement };

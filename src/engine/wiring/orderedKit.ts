@@ -9,7 +9,7 @@ import type { Cable } from './wiring.types';
 
 type Size = Pick<CableSize, 'gaugeMm2' | 'conductorCount'>;
 
-function isThinner(size: Size, otherSize: Size): boolean {
+export function isThinner(size: Size, otherSize: Size): boolean {
   const conductors = { gaugeMm2: size.gaugeMm2 ?? 0, conductorCount: size.conductorCount };
   const other = { gaugeMm2: otherSize.gaugeMm2 ?? 0, conductorCount: otherSize.conductorCount };
   return (

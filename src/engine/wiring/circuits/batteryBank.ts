@@ -2,24 +2,29 @@ import { formatNumber } from '../../format';
 import { addBusbars } from '../busbars/busbars';
 import { createDcLoad } from '../cableSize';
 import { addNode, type Draft } from '../draft';
-import { addFusedPositive, addNegative, sizeFeed } from '../feeds';
+import { addFusedPositive, addNegative, createFeed } from '../feeds';
 import { selectFuse, type FuseRequirement, type FuseSelection } from '../fuseSelection';
+import { preferOrderedFuse } from '../orderedFuse';
 import { createPortPair, getConnector, type PortPair } from '../ports';
 import { addRun } from '../runs';
 import { FAULT_CURRENT_A_PER_AH } from '../standards';
 
+const BATTERY_FUSE_FAMILIES = ['mrbf', 'classT'] as const;
+
 /** Selects a battery's own fuse, and reports an error where none can interrupt its short circuit. */
 export function selectBatteryFuse(
   draft: Draft,
+  feedId: string,
   { currentA, minRatingA }: FuseRequirement,
 ): FuseSelection | null {
   const { capacityAh } = draft.system.bank.item.specifications;
   const minInterruptA = capacityAh * FAULT_CURRENT_A_PER_AH;
-  const fuse = selectFuse(draft.catalogue, { currentA, minRatingA, minInterruptA }, [
-    'mrbf',
-    'classT',
-  ]);
-  if (fuse) return fuse;
+  const fuse = selectFuse(
+    draft.catalogue,
+    { currentA, minRatingA, minInterruptA },
+    BATTERY_FUSE_FAMILIES,
+  );
+  if (fuse) return preferOrderedFuse(draft, feedId, fuse, BATTERY_FUSE_FAMILIES);
 
   const strongestFuse = selectFuse(draft.catalogue, { currentA, minRatingA }, ['classT']);
   if (strongestFuse) {
@@ -81,10 +86,10 @@ export function connectBatteries(
     span: 'link',
   });
   const load = createDcLoad(draft.system.mainCurrentA / branchCount);
-  const fuse = selectBatteryFuse(draft, { currentA: load.currentA, minRatingA: 0 });
+  const fuse = selectBatteryFuse(draft, 'battery1', { currentA: load.currentA, minRatingA: 0 });
   for (const { positive, negative } of batteries) {
     const { id, name } = positive.node;
-    const feed = sizeFeed(draft, { id, name, run, load, fuse });
+    const feed = createFeed(draft, { id, name, run, load, fuse });
     addFusedPositive(draft, feed, {
       source: positive,
       target: commonPoint.takeBranchPort('positive'),

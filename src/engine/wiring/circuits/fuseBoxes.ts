@@ -125,7 +125,12 @@ export function addFuseBoxes(draft: Draft, circuits: readonly Branch[]): Branch[
       circuitId: 'fuseBoxFeeds',
       span: 'equipment',
       sourceName: 'Busbars',
-      fuseRequirement: { currentA: group.currentA, minRatingA: largestFuseA },
+      fuseRequirement: {
+        currentA: group.currentA,
+        minRatingA: largestFuseA,
+        maxRatingA: item.specifications.continuousCurrentA ?? undefined,
+      },
+      keepsOrderedFuse: true,
     });
   });
 }

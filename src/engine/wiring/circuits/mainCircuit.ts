@@ -4,8 +4,9 @@ import { addCable } from '../cables';
 import { createDcLoad, type CableSize } from '../cableSize';
 import { describeRoute } from '../cableText';
 import { addNode, type Draft } from '../draft';
-import { addFusedPositive, sizeFeed } from '../feeds';
+import { addFusedPositive, createFeed } from '../feeds';
 import { findLargestFuseA, selectFuse, type FuseSelection } from '../fuseSelection';
+import { preferOrderedFuse } from '../orderedFuse';
 import { addComponent, selectCheapest } from '../parts';
 import { createPort, createTerminal, getConnector, type Port, type PortPair } from '../ports';
 import { addRun } from '../runs';
@@ -34,9 +35,9 @@ export function selectMainFuse(draft: Draft, branches: readonly Branch[]): FuseS
     currentA: mainCurrentA,
     minRatingA: findLargestFuseA(branches.map(({ feed }) => feed)),
   };
-  return bank.count > 1
-    ? selectFuse(draft.catalogue, requirement, ['classT'])
-    : selectBatteryFuse(draft, requirement);
+  if (bank.count === 1) return selectBatteryFuse(draft, 'main', requirement);
+  const fuse = selectFuse(draft.catalogue, requirement, ['classT']);
+  return preferOrderedFuse(draft, 'main', fuse, ['classT']);
 }
 
 export function addIsolator(draft: Draft, mainFuseA: number): SeriesDevice {
@@ -95,7 +96,7 @@ export function connectMainCircuit(draft: Draft, circuit: MainCircuit): CableSiz
     negativeRun.lengthM + (returnRun?.lengthM ?? 0),
   );
   const load = createDcLoad(draft.system.mainCurrentA);
-  const feed = sizeFeed(
+  const feed = createFeed(
     draft,
     { id: 'main', name: 'Main', run: fusedRun, load, fuse },
     { lengthM, allowsPair: true },

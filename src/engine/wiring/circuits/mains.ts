@@ -64,7 +64,7 @@ function connectSockets(
 ): void {
   addFlex(draft, {
     id: `mains:${sockets.id}`,
-    from: createMainsPort(unit, sockets.id, 'Out'),
+    from: createMainsPort(unit, sockets.id, `${circuit.breakerA} A out`),
     to: createMainsPort(sockets, 'in', 'In'),
     circuit,
     remotePoint: sockets.id === 'chargerSocket' ? undefined : 'sockets',
@@ -103,7 +103,7 @@ function connectInverterCharger(
 ): void {
   addFlex(draft, {
     id: 'mains:inverterInput',
-    from: createMainsPort(hookupUnit, 'inverter', 'Out'),
+    from: createMainsPort(hookupUnit, 'inverter', `${FULL_CIRCUIT.breakerA} A out`),
     to: createMainsPort(node, 'acIn', 'AC in'),
     circuit: FULL_CIRCUIT,
   });

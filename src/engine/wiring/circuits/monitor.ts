@@ -21,17 +21,19 @@ export interface Shunt extends SeriesDevice {
 
 function addDisplay(draft: Draft, item: ItemOf<'monitor'>, source: WiringNode): void {
   const isTouchscreen = item.specifications.deviceType === 'touchscreen';
+  // A builder's own BMV keeps its display beside a touchscreen.
+  const id = isTouchscreen ? 'touchscreen' : 'display';
   const marking = isTouchscreen ? 'HDMI' : 'RJ12';
-  const detail = isTouchscreen ? 'Touchscreen' : 'Battery monitor';
+  const detail = isTouchscreen ? 'System display' : 'Battery monitor';
   const node = addNode(draft, {
-    id: 'display',
+    id,
     kind: 'display',
-    name: 'Display',
+    name: isTouchscreen ? 'Touchscreen' : 'Display',
     detail,
     sku: item.sku,
   });
   addDataLead(draft, {
-    id: 'data:display',
+    id: `data:${id}`,
     from: createDataPort(source, 'display', marking),
     to: createDataPort(node, 'data', marking),
     lengthM: item.specifications.displayLeadLengthM ?? ATTACHED_LEAD_LENGTH_M,

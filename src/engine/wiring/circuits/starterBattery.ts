@@ -1,7 +1,7 @@
 import type { Busbars } from '../busbars/busbars.types';
 import { createDcLoad } from '../cableSize';
 import { addNode, type Draft } from '../draft';
-import { addFusedPositive, addNegative, sizeFeed } from '../feeds';
+import { addFusedPositive, addNegative, createFeed } from '../feeds';
 import { MIDI_FIRST, selectBranchFuse } from '../fuseSelection';
 import { createPortPair, createStud, getConnector } from '../ports';
 import { addRun } from '../runs';
@@ -32,7 +32,7 @@ export function connectStarterBattery(draft: Draft, charger: WiringNode, busbars
   };
   const fuse = selectBranchFuse(draft.catalogue, requirement, MIDI_FIRST);
   const load = createDcLoad(maxInputCurrentA, DERATING.engineBay);
-  const feed = sizeFeed(
+  const feed = createFeed(
     draft,
     { id: 'starter', name, run, load, fuse },
     { makerCables: manualCable },

@@ -1,0 +1,60 @@
+import { formatLength } from '../format';
+import type { Cable } from '../wiring/wiring.types';
+
+/** Instructions particular to one cable, by its id. */
+const NOTES_BY_CABLE_ID = new Map([
+  [
+    'main:negative',
+    'Connect nothing else to the battery’s − side, or the monitor will miss that current.',
+  ],
+  [
+    'starter:negative',
+    'If the starter battery’s − terminal has a sensor on it, connect on the chassis side of the sensor.',
+  ],
+  ['starter:positive', 'Sleeve this cable, and keep it clear of the exhaust and of moving parts.'],
+  [
+    'bond:inverter',
+    'Use the earth screw on the case. Check its size in the manual, as models differ.',
+  ],
+  [
+    'gxDevice:positive',
+    'Join it to the power lead that comes with the Cerbo GX, and keep that lead’s own fuse.',
+  ],
+  ['data:bms', 'Put the supplied terminators in the two VE.Can sockets that stay empty.'],
+]);
+
+function findTypeNote(cable: Cable): string | null {
+  if (cable.id.startsWith('allowToCharge:')) {
+    return cable.toTerminal.marking === 'Relay'
+      ? 'The relay goes between the charger’s plug and its socket. The BMS manual shows how chargers share the ATC (allow to charge) contact.'
+      : 'It replaces the wire link on the charger’s remote terminals. The BMS manual shows how chargers share the ATC (allow to charge) contact.';
+  }
+  if (cable.supplied) return null;
+  switch (cable.conductorType) {
+    case 'bond':
+      return 'Sand the chassis to bright metal under the lug, and paint over the finished joint.';
+    case 'mains':
+      return 'Brown is live, blue is neutral and green-and-yellow is earth. Route it apart from 12 V cables.';
+    default:
+      return cable.runId === null
+        ? `No fuse protects this lead. Sleeve its whole length, and never make it longer than ${formatLength(cable.lengthM)}.`
+        : null;
+  }
+}
+
+/** Lists what the builder needs to know about `cable` beyond where its ends go. */
+export function listCableNotes(cable: Cable): string[] {
+  const hasReducingPin = [cable.fromTermination, cable.toTermination].some(
+    ({ kind }) => kind === 'reducingPin',
+  );
+  return [
+    cable.conductorCount > 1 &&
+      'This is two cables of the same length. Run them side by side, with their lugs back to back on each stud.',
+    cable.runId === 'batteryLinks' &&
+      'Keep it the same length as the other batteries’ cables, even if it has slack.',
+    hasReducingPin &&
+      'The cable is thicker than the terminal, so it ends in a reducing pin. Never cut strands off to make it fit.',
+    findTypeNote(cable),
+    NOTES_BY_CABLE_ID.get(cable.id),
+  ].filter((note) => typeof note === 'string');
+}

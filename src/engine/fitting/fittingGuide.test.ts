@@ -1,0 +1,174 @@
+import { buildAppliance, buildProject } from '../testing/buildProject';
+import {
+  buildPlan,
+  choosePart,
+  getById,
+  orderKit,
+  samplePlans,
+} from '../wiring/testing/wiringFixtures';
+import { buildFittingGuide } from './fittingGuide';
+
+function buildSteps(overrides) {
+  const project = buildProject(overrides);
+  return buildFittingGuide(project, buildPlan(project)).steps;
+}
+
+const getText = (steps, id) => getById(steps, id).instructions.join(' ');
+
+describe('the fitting guide of any project', () => {
+  const guides = samplePlans(200).map(({ project, plan }) => {
+    const { steps } = buildFittingGuide(project, plan);
+    return { plan, steps, getIndex: (id) => steps.indexOf(getById(steps, id)) };
+  });
+
+  /** Lists the pairs of step ids, from `listPairs(plan)`, whose first step is not the earlier one. */
+  function findMisorderedPairs(listPairs) {
+    return guides.flatMap(({ plan, getIndex }) =>
+      listPairs(plan).filter(([firstId, secondId]) => getIndex(firstId) >= getIndex(secondId)),
+    );
+  }
+
+  it('has every cable in exactly one step', () => {
+    for (const { plan, steps } of guides) {
+      expect(steps.flatMap(({ cableIds }) => cableIds).sort()).toEqual(
+        plan.cables.map(({ id }) => id).sort(),
+      );
+    }
+  });
+
+  it('has unique step ids', () => {
+    for (const { steps } of guides) {
+      expect(new Set(steps.map(({ id }) => id)).size).toBe(steps.length);
+    }
+  });
+
+  it('checks a circuit’s polarity after its cable and before its fuse', () => {
+    const pairs = findMisorderedPairs(({ fuses }) =>
+      fuses.flatMap(({ id, cableId }) => [
+        [`cable:${cableId}`, `check:${id}`],
+        [`check:${id}`, id],
+      ]),
+    );
+
+    expect(pairs).toEqual([]);
+  });
+
+  it('fits every 12 V and 230 V cable before the first fuse', () => {
+    for (const { plan, steps } of guides) {
+      const laterSteps = steps.slice(steps.findIndex(({ kind }) => kind === 'fuse'));
+      const laterCables = laterSteps
+        .flatMap(({ cableIds }) => cableIds)
+        .map((id) => getById(plan.cables, id));
+
+      expect(laterCables.filter(({ conductorType }) => conductorType !== 'pv')).toEqual([]);
+    }
+  });
+
+  it('fits the batteries’ fuses after every other leisure fuse', () => {
+    const pairs = findMisorderedPairs(({ fuses, system }) => {
+      const isBatteryFuse = ({ id }) =>
+        system.bank.count > 1 ? id.startsWith('fuse:battery') : id === 'fuse:main';
+      const otherFuses = fuses.filter((fuse) => !isBatteryFuse(fuse) && fuse.id !== 'fuse:starter');
+      return fuses
+        .filter(isBatteryFuse)
+        .flatMap((batteryFuse) => otherFuses.map(({ id }) => [id, batteryFuse.id]));
+    });
+
+    expect(pairs).toEqual([]);
+  });
+
+  it('powers the solar controller from the battery before any panel is connected', () => {
+    const pairs = findMisorderedPairs(({ cables }) =>
+      cables
+        .filter(({ fromNode }) => fromNode.startsWith('panel'))
+        .flatMap(({ id }) => [
+          ['fuse:solarController', 'powerUp'],
+          ['powerUp', `cable:${id}`],
+          [`cable:${id}`, 'check:solar'],
+          ['check:solar', 'start:solar'],
+        ]),
+    );
+
+    expect(pairs).toEqual([]);
+  });
+
+  it('marks every 230 V cable for an electrician', () => {
+    const unmarkedCables = guides.flatMap(({ plan, steps }) =>
+      plan.cables.filter(
+        ({ id, conductorType }) =>
+          conductorType === 'mains' && !getById(steps, `cable:${id}`).needsElectrician,
+      ),
+    );
+
+    expect(unmarkedCables).toEqual([]);
+  });
+
+  it('prints no missing value', () => {
+    const texts = guides.flatMap(({ steps }) =>
+      steps.flatMap(({ title, summary, instructions }) => [title, summary, ...instructions]),
+    );
+
+    expect(texts.filter((text) => /undefined|null|NaN|Infinity/.test(text))).toEqual([]);
+  });
+});
+
+describe('a cable step', () => {
+  it('names both ends with their lugs and verified torques', () => {
+    const steps = buildSteps({ partChoices: { inverter: choosePart('PMP122200000') } });
+
+    expect(getById(steps, 'cable:inverter:negative').instructions).toEqual([
+      'Fit the M8 lug to “−” on the inverter/charger. Tighten to 12 Nm.',
+      'Fit the M8 lug to “Position 1” on the negative busbar. Tighten to 14 Nm.',
+    ]);
+  });
+
+  it('refers to the manual where the catalogue’s torque is unverified', () => {
+    const steps = buildSteps({ partChoices: { inverter: choosePart('PMP122405010') } });
+
+    expect(getText(steps, 'cable:inverter:negative')).toContain(
+      'inverter/charger. Tighten to the torque in the maker’s manual.',
+    );
+  });
+
+  it('keeps a cable off the battery until its terminal fuse goes on', () => {
+    expect(getText(buildSteps(), 'cable:main:positive')).toContain('leave it loose');
+  });
+
+  it('warns against fitting a red run', () => {
+    const steps = buildSteps({
+      appliances: [buildAppliance({ watts: 1500 })],
+      measuredLengthsM: { 'appliance:custom-1': 25 },
+    });
+
+    expect(getById(steps, 'cable:appliance:custom-1:positive').warning).toMatch(
+      /^Do not fit this cable yet.*Shorten this run/,
+    );
+  });
+
+  it('warns when the kit’s cable is too thin', () => {
+    const project = orderKit(buildProject({ appliances: [buildAppliance({ watts: 20 })] }));
+    const steps = buildSteps({ ...project, appliances: [buildAppliance({ watts: 200 })] });
+
+    expect(getById(steps, 'cable:appliance:custom-1:positive').warning).toContain(
+      'Use 6 mm² instead',
+    );
+  });
+});
+
+describe('the first power-up', () => {
+  it.each([
+    ['an inverter', { usage: 'offgrid' }, true],
+    ['an inverter behind a Lynx Smart BMS', { usage: 'offgrid', systemTier: 'topspec' }, false],
+    ['no inverter', {}, false],
+  ])('with %s uses a pre-charge resistor only where needed', (_, overrides, usesResistor) => {
+    expect(getText(buildSteps(overrides), 'powerUp').includes('resistor')).toBe(usesResistor);
+  });
+});
+
+describe('the inspection', () => {
+  it('asks for a plain inverter’s neutral to be linked to earth', () => {
+    expect(getText(buildSteps({ usage: 'offgrid', systemTier: 'budget' }), 'inspection')).toContain(
+      'neutral to earth',
+    );
+  });
+});

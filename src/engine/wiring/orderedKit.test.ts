@@ -1,0 +1,116 @@
+import { editAppliance } from '../appliances/applianceEdits';
+import { indexCatalogue } from '../catalogue/catalogue';
+import { planSystem } from '../planSystem';
+import { buildAppliance, buildProject } from '../testing/buildProject';
+import { listQuizPresets } from '../testing/quizPresets';
+import { testCatalogue } from '../testing/testCatalogue';
+import { buildPlan, getById, orderCart, orderKit } from './testing/wiringFixtures';
+
+const CABLE_ID = 'appliance:custom-1:positive';
+
+const listLabels = (cables) => cables.map(({ id, label }) => `${id}=${label}`);
+const listParts = ({ components }) => components.map(({ sku, qty }) => `${qty} × ${sku}`).join();
+const listDiagnostics = ({ diagnostics }, code) =>
+  diagnostics.filter((diagnostic) => diagnostic.code === code);
+
+describe('a project with an ordered kit', () => {
+  const unorderedProject = buildProject({
+    monitorTier: 'touchscreen',
+    appliances: [buildAppliance({ watts: 100 })],
+  });
+  const project = orderKit(orderCart(unorderedProject));
+  const planWithWatts = (watts) =>
+    buildPlan({ ...project, appliances: [buildAppliance({ watts })] });
+
+  it('has the cables that it had before the order', () => {
+    expect(buildPlan(project).cables).toEqual(buildPlan(unorderedProject).cables);
+  });
+
+  it('keeps every ordered label when a circuit is added', () => {
+    const { cables } = buildPlan(editAppliance(project, 'laptopMains', { enabled: true }));
+
+    expect(listLabels(cables)).toEqual(expect.arrayContaining(listLabels(project.orderedCables)));
+  });
+
+  it('does not reuse the label of a removed cable', () => {
+    const { cables } = buildPlan({ ...project, appliances: [buildAppliance({ id: 'other' })] });
+
+    expect(cables.map(({ label }) => label)).not.toContain(
+      getById(project.orderedCables, CABLE_ID).label,
+    );
+  });
+
+  it('names the cable that an edit makes too thin', () => {
+    const { label } = getById(project.orderedCables, CABLE_ID);
+
+    expect(listDiagnostics(planWithWatts(200), 'orderedCableTooThin')).toContainEqual(
+      expect.objectContaining({
+        severity: 'error',
+        message: expect.stringContaining(`${label} (Fuse box to projector)`),
+      }),
+    );
+  });
+
+  it('shows the kit’s cable when an edit needs a thinner one', () => {
+    expect(getById(planWithWatts(10).cables, CABLE_ID)).toMatchObject({
+      gaugeMm2: 4,
+      gaugeLimit: 'orderedKit',
+      fuseA: 3,
+    });
+  });
+
+  it('warns when a measurement exceeds the kit’s length', () => {
+    const plan = buildPlan({ ...project, measuredLengthsM: { 'mains:inlet': 1.5 } });
+
+    expect(listDiagnostics(plan, 'orderedCableTooShort')).toMatchObject([
+      { severity: 'warning', runId: 'mains:inlet' },
+    ]);
+  });
+
+  it('lists the cables that the kit lacks', () => {
+    const plan = buildPlan(editAppliance(project, 'toiletFan', { enabled: true }));
+    const { label } = getById(plan.cables, 'appliance:toiletFan:positive');
+
+    expect(listDiagnostics(plan, 'cablesNotInKit')).toMatchObject([
+      { message: expect.stringContaining(label) },
+    ]);
+  });
+});
+
+describe('paid supporting parts', () => {
+  it('stay in every quiz preset’s plan when the price order is reversed', () => {
+    const repricedCatalogue = indexCatalogue(
+      testCatalogue.items.map((item) => ({
+        ...item,
+        unitPricePence: Math.round(1e8 / item.unitPricePence),
+      })),
+    );
+    const changedPresets = listQuizPresets().filter(
+      (preset) =>
+        listParts(planSystem(orderCart(preset), repricedCatalogue)) !==
+        listParts(buildPlan(preset)),
+    );
+
+    expect(changedPresets.map(({ id }) => id)).toEqual([]);
+  });
+
+  it.each([
+    ['budget', 'premium'],
+    ['premium', 'budget'],
+  ])('keep a %s distribution after a change to %s', (systemTier, newTier) => {
+    const project = orderCart(buildProject({ systemTier }));
+
+    expect(listParts(buildPlan({ ...project, systemTier: newTier }))).toBe(
+      listParts(buildPlan(project)),
+    );
+  });
+
+  it('need no addition after an appliance is switched off', () => {
+    const presetsWithUnpaidParts = listQuizPresets().filter((preset) => {
+      const project = editAppliance(orderKit(orderCart(preset)), 'waterPump', { enabled: false });
+      return buildPlan(project).components.some(({ qty, orderedQty }) => orderedQty < qty);
+    });
+
+    expect(presetsWithUnpaidParts.map(({ id }) => id)).toEqual([]);
+  });
+});
