@@ -1,6 +1,6 @@
 import type { Catalogue } from './catalogue/catalogue';
 import { sumBy } from './collections';
-import { checkChosenParts, checkOrderedParts } from './components/checkRetainedParts';
+import { checkChosenParts, checkUnplannedParts } from './components/checkRetainedParts';
 import { assignOwnership } from './components/ownership';
 import { selectSystem } from './components/selectSystem';
 import type { Severity } from './diagnostic.types';
@@ -20,7 +20,7 @@ export function planSystem(project: Project, catalogue: Catalogue): Plan {
     ...selection.diagnostics,
     ...wiring.diagnostics,
     ...checkChosenParts(project, catalogue),
-    ...checkOrderedParts(project, catalogue, selection.components),
+    ...checkUnplannedParts(project, catalogue, selection.components),
   ].sort((a, b) => SEVERITY_RANKS[a.severity] - SEVERITY_RANKS[b.severity]);
   const { solar } = system;
   return {

@@ -27,3 +27,15 @@ export const applianceSchema = z.object({
 });
 
 export type Appliance = z.infer<typeof applianceSchema>;
+
+/** Ids are unique because edits and cable ids refer to an appliance by its id. */
+export const applianceListSchema = z
+  .array(applianceSchema)
+  .max(LIMITS.applianceCount.max)
+  .superRefine((appliances, context) => {
+    const ids = appliances.map(({ id }) => id);
+    const index = ids.findIndex((id, idIndex) => ids.indexOf(id) < idIndex);
+    if (index < 0) return;
+    const message = `must be unique, got ${JSON.stringify(ids[index])} more than once`;
+    context.addIssue({ code: 'custom', path: [index, 'id'], message });
+  });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { applianceSchema } from './appliance.schema';
+import { applianceListSchema } from './appliance.schema';
 import { createRangeSchema, idSchema, nameSchema } from './field.schema';
 import { LIMITS } from './limits';
 import { partChoicesSchema } from './partChoice.schema';
@@ -56,7 +56,7 @@ export const projectSchema = z
     systemTier: z.enum(SYSTEM_TIERS),
     monitorTier: z.enum(MONITOR_TIERS),
     /** Enabled, edited and custom appliances. Untouched standard ones are not stored. */
-    appliances: z.array(applianceSchema).max(LIMITS.applianceCount.max),
+    appliances: applianceListSchema,
     cartOverrides: z.array(cartOverrideSchema).default([]),
     /** One-way lengths, by cable run id. */
     measuredLengthsM: z.record(z.string(), createRangeSchema(LIMITS.cableLengthM)).default({}),

@@ -20,7 +20,8 @@ const MAX_SAVING_COUNT = 5;
 const MIN_SAVING_PENCE = 1000;
 
 function getHeadline(plan: Plan, role: MainRole): string {
-  return plan.components.find((component) => component.role === role)?.headline ?? 'none';
+  const component = plan.components.find((planned) => planned.role === role);
+  return component?.headline ?? (role === 'monitor' ? 'In the BMS' : 'None');
 }
 
 function listEffects(before: Plan, after: Plan): string[] {

@@ -52,23 +52,46 @@ function describeCharger(
   };
 }
 
-function reportUndersized(
+interface MainsChargerSizing {
+  charger: MainsCharger;
+  recommended: MainsCharger;
+  bank: BatteryBank;
+  hasInverterCharger: boolean;
+}
+
+function checkCharger(
   context: SelectionContext,
-  charger: MainsCharger,
-  recommended: MainsCharger,
-): Diagnostic {
-  return {
-    code: 'mainsChargerUndersized',
-    severity: 'warning',
-    role: 'mainsCharger',
-    message: `Your mains charger gives ${getChargeA(charger)} A, and we recommend ${getChargeA(recommended)} A for this battery.`,
-    remedy: 'It is safe, but one night on hookup may not refill the battery.',
-    fix: createUpgradeFix(context, {
-      role: 'mainsCharger',
-      item: recommended,
-      isRecommended: true,
-    }),
-  };
+  { charger, recommended, bank, hasInverterCharger }: MainsChargerSizing,
+): Diagnostic[] {
+  const role = 'mainsCharger';
+  const fix =
+    getChargeA(recommended) <= bank.maxChargeA
+      ? createUpgradeFix(context, { role, item: recommended, isRecommended: true })
+      : undefined;
+  if (getChargeA(charger) > bank.maxChargeA) {
+    const message = `Your mains charger gives ${getChargeA(charger)} A, and the battery accepts only ${formatAmount(bank.maxChargeA, 'A', 1)}.`;
+    const remedy = `Fit ${fix ? 'a smaller mains charger, or ' : ''}a battery that accepts more current.`;
+    return [{ code: 'mainsChargerTooLarge', severity: 'error', role, message, remedy, fix }];
+  }
+  if (!hasInverterCharger && getChargeA(charger) < getChargeA(recommended)) {
+    const message = `Your mains charger gives ${getChargeA(charger)} A, and we recommend ${getChargeA(recommended)} A for this battery.`;
+    const remedy = 'It is safe, but one night on hookup may not refill the battery.';
+    return [{ code: 'mainsChargerUndersized', severity: 'warning', role, message, remedy, fix }];
+  }
+  return [];
+}
+
+/** The output is treated as fixed, so a charger above the bank's limit is a last resort. */
+function recommendCharger(
+  items: readonly MainsCharger[],
+  bank: BatteryBank,
+  requiredA: number,
+): MainsCharger {
+  const permittedItems = items.filter((item) => getChargeA(item) <= bank.maxChargeA);
+  return requireSelected(
+    selectByRating(permittedItems, requiredA, getChargeA) ?? selectByRating(items, 0, getChargeA),
+    'mainsCharger',
+  );
 }
 
 export function selectMainsCharger(
@@ -82,15 +105,11 @@ export function selectMainsCharger(
 
   const requiredA = roundUp(bank.capacityAh * MIN_CHARGE_A_PER_AH);
   const tierItems = listItems(catalogue, 'mainsCharger', project.systemTier);
-  const recommended = requireSelected(
-    selectByRating(tierItems, requiredA, getChargeA),
-    'mainsCharger',
-  );
+  const recommended = recommendCharger(tierItems, bank, requiredA);
   const charger = selectRetained(retained.mainsCharger, requiredA, getChargeA) ?? recommended;
-  const isUndersized = !hasInverterCharger && getChargeA(charger) < getChargeA(recommended);
   return {
     value: charger,
     components: [describeCharger(charger, bank, requiredA)],
-    diagnostics: isUndersized ? [reportUndersized(context, charger, recommended)] : [],
+    diagnostics: checkCharger(context, { charger, recommended, bank, hasInverterCharger }),
   };
 }

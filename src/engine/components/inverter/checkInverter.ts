@@ -1,6 +1,7 @@
-import type { Diagnostic } from '../../diagnostic.types';
-import { calculatePeakW, type Loads } from '../../energy/loads';
-import { createHookupOnlyFix, findExcessAppliances } from '../hookupOnlyFix';
+import type { Diagnostic, Fix } from '../../diagnostic.types';
+import type { Loads } from '../../energy/loads';
+import type { Appliance } from '../../project/appliance.schema';
+import { createHookupOnlyFix, findExcessAppliances } from './hookupOnlyFix';
 import { formatAmount, summariseNames } from '../reasonText';
 import type { Inverter } from '../selectedSystem.types';
 import type { SelectionContext } from '../selection';
@@ -14,28 +15,48 @@ interface InverterSizing {
   requiredW: number;
 }
 
-function reportOverload(
+function listExcessAppliances({ specifications }: Inverter, loads: Loads): Appliance[] {
+  const limitW = specifications.continuousPowerW / INVERTER_HEADROOM_FACTOR;
+  return findExcessAppliances(loads.acAppliances, limitW);
+}
+
+/** Upgrades to the recommended unit, and takes off the battery whatever that unit cannot run. */
+function createOverloadFix(
   context: SelectionContext,
-  { inverter, recommended, loads, requiredW }: InverterSizing,
-): Diagnostic {
+  { inverter, recommended, loads }: InverterSizing,
+): Fix {
+  if (recommended.specifications.continuousPowerW <= inverter.specifications.continuousPowerW) {
+    return createHookupOnlyFix(listExcessAppliances(inverter, loads));
+  }
+  const upgrade = createUpgradeFix(context, {
+    role: 'inverter',
+    item: recommended,
+    isRecommended: true,
+  });
+  const { changes } = createHookupOnlyFix(listExcessAppliances(recommended, loads));
+  if (changes.length === 0) return upgrade;
+  return {
+    label: 'Upgrade, and use the rest only on hookup',
+    changes: [...upgrade.changes, ...changes],
+  };
+}
+
+function reportOverload(context: SelectionContext, sizing: InverterSizing): Diagnostic {
+  const { inverter, recommended, loads, requiredW } = sizing;
   const { continuousPowerW } = inverter.specifications;
-  const limitW = continuousPowerW / INVERTER_HEADROOM_FACTOR;
-  const excessAppliances = findExcessAppliances(loads.acAppliances, limitW, calculatePeakW);
-  const cause = summariseNames(excessAppliances.map(({ name }) => name)) || 'induction cooking';
-  const hasUpgrade = recommended.specifications.continuousPowerW > continuousPowerW;
+  const names = listExcessAppliances(inverter, loads).map(({ name }) => name);
+  const isLargest = continuousPowerW >= recommended.specifications.continuousPowerW;
   return {
     code: 'inverterOverload',
     severity: 'error',
     role: 'inverter',
     message:
-      `With ${cause} you need a ${formatAmount(requiredW, 'W')} inverter, and ` +
-      `${inverter === recommended ? 'our largest' : 'yours'} delivers ${formatAmount(continuousPowerW, 'W')}.`,
-    remedy: hasUpgrade
-      ? 'Fit a larger inverter, or use your most powerful appliances only on hookup.'
-      : 'Use your most powerful appliances only on hookup or one at a time, or choose lower-power models.',
-    fix: hasUpgrade
-      ? createUpgradeFix(context, { role: 'inverter', item: recommended, isRecommended: true })
-      : createHookupOnlyFix(excessAppliances),
+      `With ${summariseNames(names) || 'induction cooking'} you need ${formatAmount(requiredW, 'W')}, and ` +
+      `${inverter === recommended ? 'our largest' : 'your'} inverter delivers ${formatAmount(continuousPowerW, 'W')}.`,
+    remedy: isLargest
+      ? 'Use your most powerful appliances only on hookup or one at a time, or choose lower-power models.'
+      : 'Fit a larger inverter, or use your most powerful appliances only on hookup.',
+    fix: createOverloadFix(context, sizing),
   };
 }
 

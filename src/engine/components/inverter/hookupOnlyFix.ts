@@ -1,22 +1,21 @@
-import type { Fix } from '../diagnostic.types';
-import { isMutuallyExclusive } from '../energy/loads';
-import type { Appliance } from '../project/appliance.schema';
-import { removeFloatError } from '../rounding';
+import type { Fix } from '../../diagnostic.types';
+import { calculatePeakW, isMutuallyExclusive } from '../../energy/loads';
+import type { Appliance } from '../../project/appliance.schema';
+import { removeFloatError } from '../../rounding';
 
 /**
- * Lists the AC appliances to take off the battery so that the simultaneous load is within
+ * Lists the AC appliances to take off the battery so that the simultaneous peak is within
  * `limitW`, the largest first. The smallest appliances are kept.
  */
 export function findExcessAppliances(
   acAppliances: readonly Appliance[],
   limitW: number,
-  calculatePowerW: (appliance: Appliance) => number,
 ): Appliance[] {
-  const ascending = [...acAppliances].sort((a, b) => calculatePowerW(a) - calculatePowerW(b));
+  const ascending = [...acAppliances].sort((a, b) => calculatePeakW(a) - calculatePeakW(b));
   const excessAppliances: Appliance[] = [];
   let load = { sharedW: 0, exclusiveW: 0 };
   for (const appliance of ascending) {
-    const powerW = calculatePowerW(appliance);
+    const powerW = calculatePeakW(appliance);
     const nextLoad = isMutuallyExclusive(appliance)
       ? { ...load, exclusiveW: powerW }
       : { ...load, sharedW: load.sharedW + powerW };
