@@ -42,7 +42,13 @@ export const radii = {
   pill: 999,
 } as const;
 
-export const sizes = { touchTarget: 44, button: 52, tabBar: 64 } as const;
+export const sizes = {
+  touchTarget: 44,
+  button: 52,
+  tabBar: 64,
+  /** A window narrower than this, after dividing by the font scale, gets compact layouts. */
+  regularWidth: 360,
+} as const;
 
 export const typography = {
   hero: { fontSize: 52, lineHeight: 58, fontWeight: '700', letterSpacing: -2 },
@@ -70,11 +76,16 @@ export const shadows = {
   accent: { boxShadow: '0 4px 12px rgba(217, 160, 0, 0.28)' },
   bottomBar: { boxShadow: '0 -6px 18px rgba(140, 122, 75, 0.1)' },
   floating: { boxShadow: '0 8px 24px rgba(60, 48, 16, 0.25)' },
+  thumb: { boxShadow: '0 1px 3px rgba(60, 48, 16, 0.35)' },
 } as const satisfies Record<string, ViewStyle>;
 
 export const layout = {
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stack: { gap: spacing.md },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  /** A chip's touch target is taller than its pill, which spaces the rows. */
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   /** A label and a value, which wrap onto two lines at large text sizes. */
   rowBetween: {
     flexDirection: 'row',

@@ -1,6 +1,6 @@
-import { type ReactElement, useRef } from 'react';
-import { Platform } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { useSheetAction } from '../hooks/useSheetAction';
 import type { IconName } from './Icon';
 import { ListCard } from './ListCard';
 import { ListRow } from './ListRow';
@@ -23,22 +23,7 @@ interface ActionSheetProps {
 
 /** Closes itself before it runs an action, so it must stay mounted while `visible` is false. */
 export function ActionSheet({ visible, title, actions, onClose }: ActionSheetProps): ReactElement {
-  const deferredAction = useRef<SheetAction | null>(null);
-
-  function selectAction(action: SheetAction): void {
-    onClose();
-    // iOS cannot present a view controller while this one is being dismissed.
-    if (Platform.OS === 'ios') {
-      deferredAction.current = action;
-    } else {
-      action.onPress();
-    }
-  }
-
-  function runDeferredAction(): void {
-    deferredAction.current?.onPress();
-    deferredAction.current = null;
-  }
+  const { closeAndRun, runDeferredAction } = useSheetAction(onClose);
 
   return (
     <Sheet visible={visible} title={title} onClose={onClose} onDismiss={runDeferredAction}>
@@ -51,7 +36,7 @@ export function ActionSheet({ visible, title, actions, onClose }: ActionSheetPro
             icon={action.icon}
             destructive={action.destructive}
             showChevron={false}
-            onPress={() => selectAction(action)}
+            onPress={() => closeAndRun(action.onPress)}
           />
         ))}
       </ListCard>
