@@ -22,4 +22,5 @@ class DevSettings(Settings):
     payment_return_url_pattern: re.Pattern[str] = re.compile(
         r"(vanloom://|exps?://[\w.:-]+/|http://(localhost|[\d.]+):\d+/)[\w/-]*", re.ASCII
     )
+    secure_cookies: bool = False
     log_level: LogLevel = "WARNING"

@@ -7,6 +7,7 @@ from tests.fakes.payment_gateway import FakePaymentGateway
 from tests.fakes.task_queue import FakeTaskQueue
 from tests.support.catalogue import insert_seed_products
 from tests.support.inbox import Inbox
+from tests.support.projects import build_cable, put_project
 from tests.support.users import build_auth_headers, create_user
 from vanloom.app import Adapters, create_app
 from vanloom.database import Base
@@ -97,3 +98,10 @@ def client(app, settings, user):
 @pytest.fixture
 def other_client(app, settings, other_user):
     return TestClient(app, headers=build_auth_headers(settings, other_user))
+
+
+@pytest.fixture
+def buyer(client, catalogue):
+    """`client`, with a stocked catalogue and a project that has one cable."""
+    put_project(client, cables=[build_cable()]).raise_for_status()
+    return client

@@ -9,6 +9,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from vanloom import health
 from vanloom.accounts import endpoints as accounts
 from vanloom.auth import endpoints as auth
+from vanloom.backoffice.app import mount_back_office
 from vanloom.catalogue import endpoints as catalogue
 from vanloom.database import create_database_engine, create_session_factory
 from vanloom.error_handler import add_error_handlers
@@ -73,6 +74,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.payment_gateway = adapters.payment_gateway
     submit_tasks_on_commit(app.state.database, adapters.task_queue)
 
+    mount_back_office(app)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=8192, compresslevel=5)

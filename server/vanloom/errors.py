@@ -24,6 +24,7 @@ class ValidationErrorResponse(ErrorResponse):
 class ApiError(HTTPException):
     """A subclass sets `status_code` and `code`; one with details also sets `response_schema`."""
 
+    status_code: int
     code: ClassVar[str]
     response_schema: ClassVar[type[ErrorResponse]] = ErrorResponse
 

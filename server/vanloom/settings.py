@@ -25,6 +25,7 @@ class Settings(DatabaseSettings):
     code_requests_per_address: PositiveInt = 5
     code_requests_per_client: PositiveInt = 30
     payment_return_url_pattern: re.Pattern[str] = re.compile(r"vanloom://[\w/-]*", re.ASCII)
+    secure_cookies: bool = True
     log_level: LogLevel = "INFO"
 
 

@@ -47,4 +47,4 @@ def decode_token(settings: Settings, token: str, kind: TokenKind = ACCESS_TOKEN)
 
 
 def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), ALGORITHM)

@@ -11,10 +11,11 @@ from vanloom.auth.tokens import TokenClaims, decode_token
 from vanloom.database import OUTAGE_ERRORS, Database, get_utc_now
 from vanloom.dependencies import DatabaseDep, SettingsDep
 from vanloom.events.broadcaster import EventBroadcaster
-from vanloom.events.schemas import AuthenticateMessage, Event
+from vanloom.events.schemas import AuthenticateMessage, Event, HeartbeatEvent
 from vanloom.settings import Settings
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+HEARTBEAT_INTERVAL_SECONDS = 25
 # RFC 6455 reserves 4000 to 4999 for applications; this one mirrors HTTP 401.
 UNAUTHORIZED_CLOSE_CODE = 4401
 
@@ -44,8 +45,8 @@ async def _serve_socket(websocket: WebSocket, database: Database, settings: Sett
         # Checked after subscribing, so that a concurrent account deletion is not missed.
         await run_in_threadpool(get_current_user, claims, database)
         async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(_forward_events(websocket, queue))
-            tasks.create_task(_raise_on_expiry(claims))
+            tasks.create_task(_forward_events(websocket, queue, claims))
+            # Receiving is the only way to notice a disconnect.
             while True:
                 await _receive_payload(websocket)
 
@@ -65,15 +66,22 @@ async def _receive_payload(websocket: WebSocket) -> str | bytes:
     return message.get("text") or message.get("bytes") or ""
 
 
-async def _forward_events(websocket: WebSocket, queue: asyncio.Queue[Event]) -> None:
-    while (event := await queue.get()).type != "accountDeleted":
+async def _forward_events(
+    websocket: WebSocket, queue: asyncio.Queue[Event], claims: TokenClaims
+) -> None:
+    while True:
+        event = await _wait_for_event(queue)
+        if event.type == "accountDeleted" or claims.expires_at <= get_utc_now():
+            raise UnauthorizedError
         await websocket.send_text(event.model_dump_json())
-    raise UnauthorizedError
 
 
-async def _raise_on_expiry(claims: TokenClaims) -> None:
-    await asyncio.sleep((claims.expires_at - get_utc_now()).total_seconds())
-    raise UnauthorizedError
+async def _wait_for_event(queue: asyncio.Queue[Event]) -> Event:
+    try:
+        async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+            return await queue.get()
+    except TimeoutError:
+        return HeartbeatEvent()
 
 
 async def _close_socket(websocket: WebSocket, close_code: int) -> None:

@@ -17,6 +17,12 @@ class ReadyEvent(Schema):
     type: Literal["ready"] = "ready"
 
 
+class HeartbeatEvent(Schema):
+    """Lets the app detect a dead connection, as JavaScript cannot see ping frames."""
+
+    type: Literal["heartbeat"] = "heartbeat"
+
+
 class ChangeEvent(Schema):
     type: ChangeType
     id: str
@@ -29,4 +35,4 @@ class Notification(Schema):
     event: ChangeEvent
 
 
-Event = ReadyEvent | ChangeEvent
+Event = ReadyEvent | HeartbeatEvent | ChangeEvent

@@ -1,10 +1,25 @@
-from sqlalchemy import select
-from sqlalchemy.orm import Session, defer
+from typing import Any
+
+from sqlalchemy import Row, select
+from sqlalchemy.orm import Session
 
 from vanloom.errors import NotFoundError
 from vanloom.projects.errors import ProjectDeletedError, VersionConflictError
 from vanloom.projects.models import Project
 from vanloom.projects.schemas.sync import ProjectListResponse, ProjectResponse
+
+# Omits the uploaded plan, which is most of a row's size and which the app recomputes.
+RESPONSE_COLUMNS = (
+    Project.id,
+    Project.user_id,
+    Project.version,
+    Project.mutation_id,
+    Project.updated_at,
+    Project.document,
+    Project.schematic_unlocked,
+    Project.ordered_lines,
+    Project.ordered_cables,
+)
 
 
 def get_owned_project(
@@ -24,11 +39,10 @@ def check_not_deleted(project: Project) -> None:
 
 
 def load_project_list(session: Session, user_id: str) -> ProjectListResponse:
-    projects = session.scalars(
-        select(Project)
+    projects = session.execute(
+        select(*RESPONSE_COLUMNS, Project.deleted_at)
         .where(Project.user_id == user_id)
         .order_by(Project.updated_at.desc(), Project.id)
-        .options(defer(Project.sizing), defer(Project.cables), defer(Project.cart_lines))
     ).all()
     return ProjectListResponse(
         items=[build_project_response(project) for project in projects if not project.deleted_at],
@@ -36,7 +50,7 @@ def load_project_list(session: Session, user_id: str) -> ProjectListResponse:
     )
 
 
-def build_project_response(project: Project) -> ProjectResponse:
+def build_project_response(project: Project | Row[Any]) -> ProjectResponse:
     return ProjectResponse(
         **project.document,
         id=project.id,

@@ -2,15 +2,17 @@
 
 from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from vanloom.accounts.users import lock_active_user
-from vanloom.events.publisher import publish_event
+from vanloom.accounts.models import User
+from vanloom.auth.errors import UnauthorizedError
+from vanloom.events.publisher import CHANNEL, encode_notification, publish_event
 from vanloom.projects.errors import ProjectLimitError
 from vanloom.projects.models import Project
 from vanloom.projects.queries import (
+    RESPONSE_COLUMNS,
     build_conflict_error,
     build_project_response,
     check_not_deleted,
@@ -21,46 +23,95 @@ from vanloom.projects.schemas.sync import ProjectRequest, ProjectResponse
 
 MAX_PROJECT_COUNT = 200
 
+# Every autosave runs this, so one statement checks the account and version, writes and notifies.
+_UPDATE_PROJECT = (
+    update(Project)
+    .where(
+        Project.id == bindparam("project_id"),
+        Project.user_id == bindparam("owner_id"),
+        Project.version.between(bindparam("min_version"), bindparam("max_version")),
+        Project.deleted_at.is_(None),
+        User.id == Project.user_id,
+        ~User.deletion_requested,
+    )
+    .returning(*RESPONSE_COLUMNS, func.pg_notify(CHANNEL, bindparam("notification")))
+)
+
 
 def store_project(
     session: Session, user_id: str, project_id: str, request: ProjectRequest
 ) -> ProjectResponse:
-    lock_active_user(session, user_id)
-    values = _build_column_values(request)
-    project = session.scalar(
-        insert(Project)
-        .values(id=project_id, user_id=user_id, **values)
-        .on_conflict_do_nothing()
-        .returning(Project)
+    return (
+        _update_project(session, user_id, project_id, request)
+        or _insert_project(session, user_id, project_id, request)
+        or _acknowledge_retry_or_raise(session, user_id, project_id, request.mutation_id)
     )
-    if project is not None:
-        _check_project_count(session, user_id)
-    else:
-        project = get_owned_project(session, user_id, project_id, for_update=True)
-        check_not_deleted(project)
-        if request.mutation_id is not None and request.mutation_id == project.mutation_id:
-            return build_project_response(project)
-        if request.version <= project.version or request.base_version not in (
-            None,
-            project.version,
-        ):
-            raise build_conflict_error(project)
-        for name, value in values.items():
-            setattr(project, name, value)
+
+
+def _update_project(
+    session: Session, user_id: str, project_id: str, request: ProjectRequest
+) -> ProjectResponse | None:
+    base_version = request.base_version
+    parameters = {
+        "project_id": project_id,
+        "owner_id": user_id,
+        "min_version": 0 if base_version is None else base_version,
+        "max_version": request.version - 1 if base_version is None else base_version,
+        "notification": encode_notification(user_id, "project", project_id),
+        **_build_column_values(request),
+    }
+    row = session.connection().execute(_UPDATE_PROJECT, parameters).first()
+    return build_project_response(row) if row else None
+
+
+def _insert_project(
+    session: Session, user_id: str, project_id: str, request: ProjectRequest
+) -> ProjectResponse | None:
+    _lock_active_user(session, user_id)
+    row = session.execute(
+        insert(Project)
+        .values(id=project_id, user_id=user_id, **_build_column_values(request))
+        .on_conflict_do_nothing()
+        .returning(*RESPONSE_COLUMNS)
+    ).first()
+    if row is None:
+        return None
+    _check_project_count(session, user_id)
     publish_event(session, user_id, "project", project_id)
+    return build_project_response(row)
+
+
+def _acknowledge_retry_or_raise(
+    session: Session, user_id: str, project_id: str, mutation_id: str | None
+) -> ProjectResponse:
+    project = get_owned_project(session, user_id, project_id)
+    check_not_deleted(project)
+    if mutation_id is None or mutation_id != project.mutation_id:
+        raise build_conflict_error(project)
     return build_project_response(project)
 
 
 def _build_column_values(request: ProjectRequest) -> dict[str, Any]:
+    """The engine's JSON serialiser encodes the Pydantic models, with camelCase keys."""
     return {
         "version": request.version,
         "mutation_id": request.mutation_id,
         "updated_at": request.updated_at,
-        "document": {name: getattr(request, name) for name in ProjectDocument.model_fields},
+        "document": {
+            field.alias: getattr(request, name)
+            for name, field in ProjectDocument.model_fields.items()
+        },
         "sizing": request.sizing,
         "cables": request.cables,
         "cart_lines": request.cart_lines,
     }
+
+
+def _lock_active_user(session: Session, user_id: str) -> None:
+    """Serialise the user's inserts with each other and with account deletion."""
+    statement = select(User.id).where(User.id == user_id, ~User.deletion_requested)
+    if session.scalar(statement.with_for_update(key_share=True)) is None:
+        raise UnauthorizedError
 
 
 def _check_project_count(session: Session, user_id: str) -> None:

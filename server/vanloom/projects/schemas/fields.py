@@ -8,7 +8,7 @@ from vanloom.schemas import TextConstraints
 MAX_INT32 = 2**31 - 1
 MAX_LINE_COUNT = 300
 # Bounds the cables, runs, layout points and fitting steps of a project with 200 appliances.
-MAX_DERIVED_RECORD_COUNT = 2000
+MAX_DERIVED_RECORD_COUNT = 5000
 
 Count = Annotated[int, Field(ge=0, le=MAX_INT32)]
 CableLengthM = Annotated[float, Field(ge=0.1, le=25)]

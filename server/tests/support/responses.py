@@ -1,0 +1,7 @@
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def list_invalid_fields(response):
+    assert get_error(response) == (422, "validation_failed")
+    return [error["field"] for error in response.json()["errors"]]
