@@ -97,7 +97,6 @@ def _build_kit_cable(cable: Cable, gauge_mm2: float, number: int) -> KitCable:
         gauge_mm2=gauge_mm2,
         conductor_count=cable.conductor_count,
         length_m=round(cable.length_m, LENGTH_DECIMAL_PLACES),
-        is_length_measured=cable.length_source == "measured",
         fuse_a=cable.fuse_a,
         from_termination=_complete_termination(cable.from_termination or defaults.termination),
         to_termination=_complete_termination(cable.to_termination or defaults.termination),

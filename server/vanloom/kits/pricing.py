@@ -37,7 +37,13 @@ def _list_usage(
 def _price_material(kit_type: KitType, item: CatalogueItem, exact_qty: Decimal) -> KitMaterial:
     qty = exact_qty if kit_type == "madeToMeasure" else _calculate_raw_qty(item, exact_qty)
     price = price_line(item.unit_price_pence, qty, item.bulk_tiers)
-    return KitMaterial(sku=item.sku, name=item.name, qty=float(qty), total_pence=price.total_pence)
+    return KitMaterial(
+        sku=item.sku,
+        name=item.name,
+        category=item.category,
+        qty=float(qty),
+        total_pence=price.total_pence,
+    )
 
 
 def _calculate_raw_qty(item: CatalogueItem, exact_qty: Decimal) -> Decimal:

@@ -39,7 +39,6 @@ class KitCable(Schema):
     gauge_mm2: float
     conductor_count: int
     length_m: float
-    is_length_measured: bool
     fuse_a: float | None
     from_termination: Termination
     to_termination: Termination
@@ -49,6 +48,7 @@ class KitCable(Schema):
 class KitMaterial(Schema):
     sku: str
     name: str
+    category: str
     qty: float
     """Metres for cable, otherwise a whole number of pieces."""
     total_pence: int

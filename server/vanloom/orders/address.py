@@ -19,6 +19,12 @@ def _join_lines(value: str) -> str:
     return " ".join(value.split())
 
 
+def _reject_empty(value: str) -> str:
+    if not value:
+        raise ValueError("must not be empty")
+    return value
+
+
 def _normalise_postcode(value: str) -> str:
     match = POSTCODE_PATTERN.fullmatch("".join(value.split()).upper())
     if match is None:
@@ -35,9 +41,7 @@ def _normalise_country(value: str) -> str:
 OptionalLine = Annotated[
     str, TextConstraints(max_length=MAX_FIELD_LENGTH), AfterValidator(_join_lines)
 ]
-RequiredLine = Annotated[
-    str, TextConstraints(min_length=1, max_length=MAX_FIELD_LENGTH), AfterValidator(_join_lines)
-]
+RequiredLine = Annotated[OptionalLine, AfterValidator(_reject_empty)]
 
 
 class Address(Schema):

@@ -101,6 +101,10 @@ class Order(Base):
         return f"{NUMBER_PREFIX}{self.number}"
 
     @property
+    def display_status(self) -> str:
+        return "refunding" if self.is_refunding else self.status
+
+    @property
     def address_lines(self) -> list[str]:
         return Address(**self.address).list_lines() if self.address else []
 

@@ -28,9 +28,8 @@ def get_next_statuses(order: Order) -> set[OrderStatus]:
 
 def check_transition(order: Order, status: OrderStatus) -> None:
     if status not in get_next_statuses(order):
-        state = "being refunded" if order.is_refunding else order.status
         raise InvalidTransitionError(
-            f"Order {order.display_number} is {state}, so it cannot be marked {status}"
+            f"Order {order.display_number} is {order.display_status}, so it cannot be {status}"
         )
 
 
