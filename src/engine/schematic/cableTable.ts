@@ -1,5 +1,6 @@
 import { formatNumber } from '../format';
-import type { Cable, Circuit, Netlist } from '../wiring/wiring.types';
+import { describeTermination } from '../wiring/cableText';
+import type { Cable, Circuit, Netlist, Terminal, Termination } from '../wiring/wiring.types';
 
 const NOT_APPLICABLE = '–';
 
@@ -20,6 +21,11 @@ export function formatFuse({ fuseA }: Cable): string {
 
 export function formatDrop({ dropPct }: Cable): string {
   return dropPct === null ? NOT_APPLICABLE : `${formatNumber(dropPct, 1)}%`;
+}
+
+/** Formats one end of a cable, as in: M8 lug on “BATT −”. */
+export function describeConnection({ marking }: Terminal, termination: Termination): string {
+  return `${describeTermination(termination)} on “${marking}”`;
 }
 
 /** True for a cut length that the builder has not measured yet. */

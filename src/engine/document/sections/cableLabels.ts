@@ -17,7 +17,7 @@ function renderLabels(cable: Cable, palette: DrawingPalette): Html[] {
       ({ name, marking, otherName }) =>
         html`<div class="cutout block">
           <p class="single-line">${renderCableTag(cable, palette)} ${formatGauge(cable)}</p>
-          <p class="single-line"><b>${marking}</b> · ${name}</p>
+          <p class="single-line"><b>“${marking}”</b> ${name}</p>
           <p class="single-line muted">to ${otherName}</p>
         </div>`,
     );

@@ -5,12 +5,13 @@ import type { PlanComponent } from '../../components/component.types';
 import { formatLength } from '../../format';
 import type { Plan } from '../../plan.types';
 import {
+  describeConnection,
   formatDrop,
   formatFuse,
   groupCablesByCircuit,
   isLengthEstimated,
 } from '../../schematic/cableTable';
-import { describeTermination, formatGauge, FUSE_FAMILY_NAMES } from '../../wiring/cableText';
+import { formatGauge, FUSE_FAMILY_NAMES } from '../../wiring/cableText';
 import type { Cable, CableColour, Fuse, Terminal, Termination } from '../../wiring/wiring.types';
 import { type Html, html } from '../html';
 import { renderCableTag, renderFuseTag, renderTable } from './fragments';
@@ -22,9 +23,9 @@ const COLOUR_NAMES: Record<CableColour, string> = {
 };
 const CABLE_COLUMNS = ['Cable', 'From', 'To', 'Length', 'Gauge', 'Fuse', 'Drop'];
 
-function renderCableEnd(name: string, { marking }: Terminal, termination: Termination): Html {
+function renderCableEnd(name: string, terminal: Terminal, termination: Termination): Html {
   return html`${name}
-    <p class="muted">${marking} · ${describeTermination(termination)}</p>`;
+    <p class="muted">${describeConnection(terminal, termination)}</p>`;
 }
 
 function renderCableRow(cable: Cable, fuses: Fuse[], palette: DrawingPalette): Html {
@@ -83,9 +84,9 @@ export function renderFuseTable({ fuses, cables }: Plan): Html {
         <td class="value">${cables.find(({ id }) => id === fuse.cableId)?.label ?? null}</td>
       </tr>`,
   );
-  return html`<section class="page">
+  return html`<section>
     <h2>Fuses</h2>
-    ${renderTable(['Fuse', 'Rating', 'Position', 'Feeds', 'Cable'], rows)}
+    ${renderTable(['Fuse', 'Rating', 'Position', 'Circuit', 'Cable'], rows)}
   </section>`;
 }
 

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatLength } from '@/engine/format';
+import { isLengthEstimated } from '@/engine/schematic/cableTable';
+import type { Cable } from '@/engine/wiring/wiring.types';
+import { radii, sizes, spacing, tones } from '@/lib/theme';
+import { AppText } from '@/shared/components/AppText';
+import { Icon } from '@/shared/components/Icon';
+import { PressableScale } from '@/shared/components/PressableScale';
+
+import { COLUMN_WIDTHS } from '../hooks/useHasColumns';
+import { describeLengthAction } from '../utils/cableDescription';
+
+interface CableLengthCellProps {
+  cable: Cable;
+  onEditLength: (runId: string) => void;
+}
+
+export function CableLengthCell({ cable, onEditLength }: CableLengthCellProps): ReactElement {
+  const { runId } = cable;
+  const length = <AppText variant="caption">{formatLength(cable.lengthM)}</AppText>;
+  if (!runId) {
+    return <View style={styles.cell}>{length}</View>;
+  }
+  const isEstimated = isLengthEstimated(cable);
+  const tone = isEstimated ? 'accent' : 'success';
+
+  return (
+    <PressableScale
+      role="button"
+      aria-label={describeLengthAction(cable)}
+      onPress={() => onEditLength(runId)}
+      style={[styles.cell, { backgroundColor: tones[tone].background }]}
+    >
+      {length}
+      <Icon name={isEstimated ? 'pencil' : 'checkmark'} size={11} color={tone} />
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    minWidth: COLUMN_WIDTHS.length,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxs,
+    borderRadius: radii.control,
+  },
+});
