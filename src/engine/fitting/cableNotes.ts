@@ -30,16 +30,16 @@ function findTypeNote(cable: Cable): string | null {
       : 'It replaces the wire link on the charger’s remote terminals. The BMS manual shows how chargers share the ATC (allow to charge) contact.';
   }
   if (cable.supplied) return null;
-  switch (cable.conductorType) {
-    case 'bond':
-      return 'Sand the chassis to bright metal under the lug, and paint over the finished joint.';
-    case 'mains':
-      return 'Brown is live, blue is neutral and green-and-yellow is earth. Route it apart from 12 V cables.';
-    default:
-      return cable.runId === null
-        ? `No fuse protects this lead. Sleeve its whole length, and never make it longer than ${formatLength(cable.lengthM)}.`
-        : null;
+  if (cable.conductorType === 'mains') {
+    return 'Brown is live, blue is neutral and green/yellow is earth. Route it apart from 12 V cables.';
   }
+  if (cable.runId === null) {
+    return `No fuse protects this lead. Sleeve its whole length, and never make it longer than ${formatLength(cable.lengthM)}.`;
+  }
+  if (cable.circuitId !== 'loads') return null;
+  return cable.conductorType === 'positive'
+    ? 'Put any switch in this cable, and use the same size for any onward cable between lights or sockets.'
+    : 'Leave both of this appliance’s splices within reach of a meter probe until its polarity check, then seal them.';
 }
 
 /** Lists what the builder needs to know about `cable` beyond where its ends go. */

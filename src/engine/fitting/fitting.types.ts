@@ -49,6 +49,7 @@ export interface DeviceSettings {
   /** The device's node id. */
   id: string;
   title: string;
+  sku: string;
   productName: string;
   /** How to reach the settings. */
   method: string;

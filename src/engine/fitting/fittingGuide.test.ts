@@ -1,11 +1,6 @@
 import { buildAppliance, buildProject } from '../testing/buildProject';
-import {
-  buildPlan,
-  choosePart,
-  getById,
-  orderKit,
-  samplePlans,
-} from '../wiring/testing/wiringFixtures';
+import { buildChoice, buildPlan } from '../testing/planHelpers';
+import { getById, orderKit, samplePlans } from '../wiring/testing/wiringFixtures';
 import { buildFittingGuide } from './fittingGuide';
 
 function buildSteps(overrides) {
@@ -114,7 +109,7 @@ describe('the fitting guide of any project', () => {
 
 describe('a cable step', () => {
   it('names both ends with their lugs and verified torques', () => {
-    const steps = buildSteps({ partChoices: { inverter: choosePart('PMP122200000') } });
+    const steps = buildSteps({ partChoices: { inverter: buildChoice('PMP122200000') } });
 
     expect(getById(steps, 'cable:inverter:negative').instructions).toEqual([
       'Fit the M8 lug to “−” on the inverter/charger. Tighten to 12 Nm.',
@@ -123,16 +118,19 @@ describe('a cable step', () => {
   });
 
   it('refers to the manual where the catalogue’s torque is unverified', () => {
-    const steps = buildSteps({ partChoices: { inverter: choosePart('PMP122405010') } });
+    const steps = buildSteps({ partChoices: { inverter: buildChoice('PMP122405010') } });
 
     expect(getText(steps, 'cable:inverter:negative')).toContain(
       'inverter/charger. Tighten to the torque in the maker’s manual.',
     );
   });
 
-  it('keeps a cable off the battery until its terminal fuse goes on', () => {
-    expect(getText(buildSteps(), 'cable:main:positive')).toContain('leave it loose');
-  });
+  it.each(['main:positive', 'starter:lead'])(
+    'keeps %s off its battery until the fuse is fitted',
+    (cableId) => {
+      expect(getText(buildSteps(), `cable:${cableId}`)).toContain('leave it loose');
+    },
+  );
 
   it('warns against fitting a red run', () => {
     const steps = buildSteps({
@@ -151,6 +149,16 @@ describe('a cable step', () => {
 
     expect(getById(steps, 'cable:appliance:custom-1:positive').warning).toContain(
       'Use 6 mm² instead',
+    );
+  });
+});
+
+describe('a battery’s fuse step', () => {
+  it('ends by connecting the lead to the battery, at its verified torque', () => {
+    const steps = buildSteps({ partChoices: { battery: buildChoice('BAT512130620') } });
+
+    expect(getById(steps, 'fuse:main').instructions.at(-1)).toBe(
+      'Last, untape W1 and fit its lug to “+” on the battery. Tighten to 10 Nm.',
     );
   });
 });

@@ -1,6 +1,6 @@
 import type { Plan } from '../plan.types';
 import type { Project } from '../project/project.schema';
-import { listCableSteps } from './cableSteps';
+import { createCableStep } from './cableSteps';
 import { listCommissioningSteps } from './commissioningSteps';
 import type { FittingGuide, FittingPhase } from './fitting.types';
 import { listFuseSteps } from './fuseSteps';
@@ -32,7 +32,7 @@ export function buildFittingGuide(project: Project, plan: Plan): FittingGuide {
   const ungroupedSteps = [
     ...listPreparationSteps(plan),
     ...listMountingSteps(plan),
-    ...listCableSteps(index, plan.cables),
+    ...plan.cables.map((cable) => createCableStep(index, cable)),
     ...listFuseSteps(index, plan.fuses),
     ...listPowerUpSteps(system, settingsSheet),
     ...(system.solar ? listSolarStartSteps(system.solar) : []),

@@ -1,15 +1,23 @@
 import { formatDefiniteName, formatInlineName, FUSE_FAMILY_NAMES } from '../wiring/cableText';
 import type { Cable, Fuse, NodeKind, WiringNode } from '../wiring/wiring.types';
+import {
+  describeTerminal,
+  describeTightening,
+  getCableEnds,
+  MANUAL_TORQUE_INSTRUCTION,
+} from './cableEnds';
 import { listCableFacts } from './cableSteps';
 import { createStep } from './createStep';
 import type { FittingStep } from './fitting.types';
-import { findSourceNode, type PlanIndex } from './planIndex';
+import { findSourceNode, isBatteryNode, type PlanIndex } from './planIndex';
 
 interface FusedCircuit {
   fuse: Fuse;
   cable: Cable;
   /** Absent for the shunt's supply wire. */
   negative: Cable | undefined;
+  /** The unfused lead to the fuse's own holder, where it has one. */
+  lead: Cable | undefined;
   source: WiringNode;
 }
 
@@ -22,20 +30,22 @@ const SOURCE_ORDER: readonly NodeKind[] = [
   'starterBattery',
 ];
 
-const LIVE_HOLDER_WARNINGS: Partial<Record<NodeKind, string>> = {
-  battery: 'This holder is live. Keep the isolator off, and use insulated tools.',
-  starterBattery: 'This holder is live. Keep the engine off, and use insulated tools.',
+const LIVE_SOURCE_WARNINGS: Partial<Record<NodeKind, string>> = {
+  battery:
+    'The + terminal is live: never let a tool touch it and the van at once. Keep the isolator off.',
+  starterBattery:
+    'The + terminal is live: never let a tool touch it and the van at once. Keep the engine off.',
 };
 
-function describeTarget({ toTerminal, toName }: Cable): string {
-  return `“${toTerminal.marking}” on ${formatDefiniteName(toName)}`;
+function describeTarget(cable: Cable): string {
+  return describeTerminal(getCableEnds(cable).to);
 }
 
 function listVoltageChecks({ cable, source }: FusedCircuit): string[] {
   return [
     `Follow ${cable.label} by hand. It must end at ${describeTarget(cable)}.`,
-    `Set the meter to DC volts. Put the red probe on the terminal of ${formatDefiniteName(source.name)} that feeds this fuse, and the black probe on bare chassis.`,
-    'It must show the battery’s voltage with no minus sign. A minus sign means that the cables are swapped: stop and correct them.',
+    `Set the meter to DC volts. Put the red probe on “+” of ${formatDefiniteName(source.name)}, and the black probe on bare chassis.`,
+    'It must show the battery’s voltage with no minus sign. If it shows zero or a minus sign, the black cable is loose or on the wrong terminal: stop and correct it.',
   ];
 }
 
@@ -48,32 +58,38 @@ function listContinuityChecks({ cable, negative }: FusedCircuit): string[] {
           `Touch the other probe to ${describeTarget(negative)}, where black ${negative.label} ends. The meter must beep.`,
         ]
       : []),
-    `Touch the other probe to ${describeTarget(cable)}, where red ${cable.label} ends. A steady beep means swapped cables or a short circuit: stop and find it.`,
+    `Touch the other probe to ${describeTarget(cable)}, where red ${cable.label} ends. A brief chirp is normal. A steady beep means swapped cables or a short circuit: stop and find it.`,
   ];
 }
 
-function listFuseInstructions({ fuse, cable }: FusedCircuit): string[] {
-  const position = `Find its position: ${formatInlineName(fuse.position)}, where ${cable.label} starts.`;
-  const rating = `Check that the fuse is marked ${fuse.ratingA} A.`;
+function listFuseInstructions(index: PlanIndex, { fuse, cable }: FusedCircuit): string[] {
+  const preparation = `Check that the fuse is marked ${fuse.ratingA} A. It goes where ${cable.label} starts: ${formatInlineName(fuse.position)}.`;
   switch (fuse.family) {
     case 'blade':
-      return [position, `${rating} Push it fully home.`];
+      return [preparation, 'Push it fully home.'];
     case 'mrbf':
       return [
-        position,
-        `Bolt the holder to the terminal. ${rating}`,
-        `Put the fuse on the holder’s stud, then the lug of ${cable.label}, the washers and the nut. Tighten to the torque in the maker’s manual, and fit the cap.`,
+        preparation,
+        `Bolt the holder to the battery’s + terminal. ${describeTightening(index, getCableEnds(cable).from)}`,
+        `Put the fuse on the holder’s stud, then the lug of ${cable.label}, the washers and the nut. ${MANUAL_TORQUE_INSTRUCTION} Fit the cap.`,
       ];
     default:
       return [
-        position,
-        `${rating} Fit it with each lug flat against it and no washer between them.`,
-        'Tighten both nuts to the torque in the maker’s manual, and fit the cover.',
+        preparation,
+        `Fit it on both studs with no washer between it and a lug. ${describeTightening(index, getCableEnds(cable).from)} Fit the cover.`,
       ];
   }
 }
 
-function createCircuitSteps(circuit: FusedCircuit): FittingStep[] {
+function listBatteryConnection(index: PlanIndex, { lead }: FusedCircuit): string[] {
+  if (!lead || !isBatteryNode(index, lead.fromNode)) return [];
+  const { from } = getCableEnds(lead);
+  return [
+    `Last, untape ${lead.label} and fit its lug to ${describeTerminal(from)}. ${describeTightening(index, from)}`,
+  ];
+}
+
+function createCircuitSteps(index: PlanIndex, circuit: FusedCircuit): FittingStep[] {
   const { fuse, cable, source } = circuit;
   const common = {
     // The starter battery's fuse powers the DC-DC charger, so it waits for the leisure battery.
@@ -87,10 +103,9 @@ function createCircuitSteps(circuit: FusedCircuit): FittingStep[] {
       kind: 'check',
       title: `Check polarity: ${formatInlineName(fuse.protects)} circuit`,
       summary: `Meter check before ${fuse.label}`,
-      instructions:
-        source.kind in LIVE_HOLDER_WARNINGS
-          ? listVoltageChecks(circuit)
-          : listContinuityChecks(circuit),
+      instructions: isBatteryNode(index, source.id)
+        ? listVoltageChecks(circuit)
+        : listContinuityChecks(circuit),
       facts: listCableFacts(cable),
     }),
     createStep({
@@ -100,8 +115,11 @@ function createCircuitSteps(circuit: FusedCircuit): FittingStep[] {
       label: fuse.label,
       title: `Fit the ${formatInlineName(fuse.protects)} fuse`,
       summary: `${fuse.ratingA} A ${FUSE_FAMILY_NAMES[fuse.family]}`,
-      instructions: listFuseInstructions(circuit),
-      warning: LIVE_HOLDER_WARNINGS[source.kind] ?? null,
+      instructions: [
+        ...listFuseInstructions(index, circuit),
+        ...listBatteryConnection(index, circuit),
+      ],
+      warning: LIVE_SOURCE_WARNINGS[source.kind] ?? null,
       facts: [...listCableFacts(cable), fuse.ratingA, fuse.family],
     }),
   ];
@@ -114,8 +132,9 @@ export function listFuseSteps(index: PlanIndex, fuses: readonly Fuse[]): Fitting
       const cable = index.cablesById.get(fuse.cableId);
       const source = cable && findSourceNode(index, cable);
       const negative = index.cablesById.get(fuse.cableId.replace(/positive$/, 'negative'));
-      return cable && source ? [{ fuse, cable, negative, source }] : [];
+      const lead = index.leadsByHolderId.get(fuse.nodeId);
+      return cable && source ? [{ fuse, cable, negative, lead, source }] : [];
     })
     .sort((a, b) => SOURCE_ORDER.indexOf(a.source.kind) - SOURCE_ORDER.indexOf(b.source.kind))
-    .flatMap(createCircuitSteps);
+    .flatMap((circuit) => createCircuitSteps(index, circuit));
 }

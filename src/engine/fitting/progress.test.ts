@@ -1,17 +1,16 @@
 import { editAppliance } from '../appliances/applianceEdits';
 import { buildProject } from '../testing/buildProject';
-import { buildPlan, getById } from '../wiring/testing/wiringFixtures';
+import { buildPlan } from '../testing/planHelpers';
+import { getById } from '../wiring/testing/wiringFixtures';
 import { buildFittingGuide } from './fittingGuide';
 import { hasStepChanged, isStepComplete, setStepComplete } from './progress';
+import { completeStepsBefore } from './testing/completeSteps';
 
 const buildSteps = (project) => buildFittingGuide(project, buildPlan(project)).steps;
 
 describe('fitting progress', () => {
   const steps = buildSteps(buildProject());
-  const finishedProject = steps.reduce(
-    (project, step) => setStepComplete(project, step, true),
-    buildProject(),
-  );
+  const finishedProject = completeStepsBefore(buildProject());
 
   it('forgets a step that is unticked', () => {
     const project = setStepComplete(finishedProject, getById(steps, 'tools'), false);

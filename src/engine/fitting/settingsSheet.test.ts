@@ -1,5 +1,6 @@
 import { listQuizPresets } from '../testing/quizPresets';
-import { buildPlan, choosePart, getById } from '../wiring/testing/wiringFixtures';
+import { buildChoice, buildPlan } from '../testing/planHelpers';
+import { getById } from '../wiring/testing/wiringFixtures';
 import { buildSettingsSheet } from './settingsSheet';
 
 const buildSheet = (overrides) => buildSettingsSheet(buildPlan(overrides).system);
@@ -26,7 +27,7 @@ describe('buildSettingsSheet', () => {
   });
 
   it('gives the monitor the bank’s capacity and a charged voltage 0.2 V below absorption', () => {
-    const sheet = buildSheet({ partChoices: { battery: choosePart('BAT512120740', 2) } });
+    const sheet = buildSheet({ partChoices: { battery: buildChoice('BAT512120740', 2) } });
 
     expect(getValues(sheet, 'shunt')).toEqual({
       'Battery capacity': '400 Ah',
@@ -70,7 +71,9 @@ describe('buildSettingsSheet', () => {
       selfHeating: false,
       terminalStud: 'M8',
     };
-    const sheet = buildSheet({ partChoices: { battery, dcdcCharger: choosePart('ORI121236120') } });
+    const sheet = buildSheet({
+      partChoices: { battery, dcdcCharger: buildChoice('ORI121236120') },
+    });
 
     expect(sheet.warning).toContain('cannot be turned down');
   });

@@ -34,7 +34,7 @@ function describeSolarController(
   { solarA }: ChargeLimits,
 ): DeviceSettings | null {
   if (!solar) return null;
-  const { name, specifications } = solar.controller;
+  const { sku, name, specifications } = solar.controller;
   const isLimited = solarA < specifications.chargeCurrentA;
   const wiredMethod = isLimited
     ? 'Use VictronConnect on a computer, through the VE.Direct to USB interface.'
@@ -42,6 +42,7 @@ function describeSolarController(
   return {
     id: 'solarController',
     title: 'Solar controller',
+    sku,
     productName: name,
     method: specifications.hasBluetooth ? BLUETOOTH_METHOD : wiredMethod,
     settings: listChargeSettings(solarA, specifications.chargeCurrentA),
@@ -55,6 +56,7 @@ function describeDcdcCharger(
   return {
     id: 'dcdcCharger',
     title: 'DC-DC charger',
+    sku: dcdcCharger.sku,
     productName: dcdcCharger.name,
     method: BLUETOOTH_METHOD,
     settings: [
@@ -77,6 +79,7 @@ function describeInverterCharger(
   return {
     id: 'inverter',
     title: 'Inverter/charger',
+    sku: inverter.sku,
     productName: inverter.name,
     method:
       inverter.requiredSkus.length > 0
@@ -101,6 +104,7 @@ function describeMainsCharger(
   return {
     id: 'mainsCharger',
     title: 'Mains charger',
+    sku: mainsCharger.sku,
     productName: mainsCharger.name,
     method: BLUETOOTH_METHOD,
     settings: listChargeSettings(mainsChargerA, mainsCharger.specifications.chargeCurrentA),
@@ -122,6 +126,7 @@ function listMonitors({ bank, bms, monitoring }: SelectedSystem): (DeviceSetting
     shunt && {
       id: 'shunt',
       title: 'Battery monitor',
+      sku: shunt.sku,
       productName: shunt.name,
       method: BLUETOOTH_METHOD,
       settings,
@@ -129,6 +134,7 @@ function listMonitors({ bank, bms, monitoring }: SelectedSystem): (DeviceSetting
     bms && {
       id: 'bms',
       title: 'BMS',
+      sku: bms.sku,
       productName: bms.name,
       method: BLUETOOTH_METHOD,
       settings: [{ label: 'Batteries in parallel', value: `${bank.count}` }, ...settings],
@@ -137,6 +143,7 @@ function listMonitors({ bank, bms, monitoring }: SelectedSystem): (DeviceSetting
       gxController && {
         id: 'gxDevice',
         title: 'System controller',
+        sku: gxController.sku,
         productName: gxController.name,
         method: 'Use the settings menu on the touchscreen.',
         settings: [

@@ -44,6 +44,7 @@ const AMPACITIES_A = new Map(CABLE_SIZES.map((size) => [size.gaugeMm2, size.ampa
 const SINGLES = CABLE_SIZES.map(({ gaugeMm2 }) => ({ gaugeMm2, conductorCount: 1 }));
 const PAIRS = CABLE_SIZES.map(({ gaugeMm2 }) => ({ gaugeMm2, conductorCount: 2 }));
 const SINGLES_THEN_PAIRS = [...SINGLES, ...PAIRS];
+const UNIT_CONDUCTOR = { gaugeMm2: 1, conductorCount: 1 };
 const MAX_GAUGE_MM2 = Math.max(...AMPACITIES_A.keys());
 
 export function createDcLoad(currentA: number, derating: number = DERATING.none): CableLoad {
@@ -103,17 +104,19 @@ export function selectCableSize(requirement: SizeRequirement): CableSize {
   const makerCable = makerCables?.find((row) => lengthM <= row.maxLengthM) ?? makerCables?.at(-1);
   const makerAreaMm2 = makerCable ? makerCable.crossSectionMm2 * makerCable.conductorCount : 0;
   const pairCandidates = makerCable?.conductorCount === 2 ? PAIRS : SINGLES_THEN_PAIRS;
+  const dropAreaMm2 = calculateDropPct(UNIT_CONDUCTOR, load, lengthM) / MAX_DROP_PCT;
 
   // The limit that sets the gauge is the one that rejects the last smaller candidate.
   let gaugeLimit: GaugeLimit = 'minimumSize';
   for (const candidate of allowsPair ? pairCandidates : SINGLES) {
+    const areaMm2 = calculateAreaMm2(candidate);
     if (candidate.gaugeMm2 < minGaugeMm2) {
       gaugeLimit = 'minimumSize';
-    } else if (calculateAreaMm2(candidate) < makerAreaMm2) {
+    } else if (areaMm2 < makerAreaMm2) {
       gaugeLimit = 'makerMinimum';
     } else if (calculateAmpacityA(candidate, load.derating) < minAmpacityA) {
       gaugeLimit = 'ampacity';
-    } else if (calculateDropPct(candidate, load, lengthM) > MAX_DROP_PCT) {
+    } else if (areaMm2 < dropAreaMm2) {
       gaugeLimit = 'voltageDrop';
     } else {
       return createSize(candidate, gaugeLimit);

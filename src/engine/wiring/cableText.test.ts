@@ -1,5 +1,6 @@
 import { describeGaugeLimit, formatDefiniteName, formatGauge } from './cableText';
-import { buildPlan, getById } from './testing/wiringFixtures';
+import { buildPlan } from '../testing/planHelpers';
+import { getById } from './testing/wiringFixtures';
 
 const { cables } = buildPlan({ cooking: 'induction', monitorTier: 'compact' });
 

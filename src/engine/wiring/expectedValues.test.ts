@@ -2,7 +2,8 @@ import { buildAppliance, buildKettle, buildStandardAppliance } from '../testing/
 import { testCatalogue } from '../testing/testCatalogue';
 import { createDcLoad, selectCableSize } from './cableSize';
 import { MEGA_FIRST, selectBranchFuse } from './fuseSelection';
-import { buildPlan, getById } from './testing/wiringFixtures';
+import { buildPlan } from '../testing/planHelpers';
+import { getById } from './testing/wiringFixtures';
 
 function planApplianceCable(appliance, lengthM) {
   const runId = `appliance:${appliance.id}`;

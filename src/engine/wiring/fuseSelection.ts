@@ -65,17 +65,17 @@ export function selectFuse(
   catalogue: Catalogue,
   requirement: FuseRequirement,
   families: readonly FuseFamily[],
-  isEligible?: (sku: string) => boolean,
+  isEligible?: (item: ItemOf<'fuse'>) => boolean,
 ): FuseSelection | null {
   const { currentA, maxRatingA = Infinity, minInterruptA = 0 } = requirement;
   const standardRatingA = findStandardRatingA(requirement);
   for (const family of families) {
-    const item = listFuses(catalogue, family).find(
-      ({ sku, specifications }) =>
+    const fuses = listFuses(catalogue, family);
+    const item = (isEligible ? fuses.filter(isEligible) : fuses).find(
+      ({ specifications }) =>
         specifications.ratedCurrentA >= standardRatingA &&
         (specifications.maxContinuousLoadAt20CA ?? Infinity) >= currentA &&
-        specifications.interruptRatingA >= minInterruptA &&
-        (isEligible?.(sku) ?? true),
+        specifications.interruptRatingA >= minInterruptA,
     );
     if (item && item.specifications.ratedCurrentA <= maxRatingA) {
       return { item, family, ratingA: item.specifications.ratedCurrentA, requirement };

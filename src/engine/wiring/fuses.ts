@@ -43,6 +43,8 @@ function explainFuse({ item, requirement }: FuseSelection): CalculationStep[] {
 }
 
 export function addFuseComponent(draft: Draft, fuse: FuseSelection, circuitName: string): void {
+  const requiredA = calculateMinFuseA(fuse.requirement);
+  const explainedA = draft.componentsBySku.get(fuse.item.sku)?.rating?.required ?? 0;
   addComponent(draft, {
     role: 'fuse',
     item: fuse.item,
@@ -50,8 +52,9 @@ export function addFuseComponent(draft: Draft, fuse: FuseSelection, circuitName:
     title: fuse.family === 'blade' ? 'Blade fuse' : `${FUSE_FAMILY_NAMES[fuse.family]} fuse`,
     headline: `${fuse.ratingA} A`,
     reason: FUSE_REASONS[fuse.family],
-    rating: { required: calculateMinFuseA(fuse.requirement), provided: fuse.ratingA, unit: 'A' },
-    calculation: explainFuse(fuse),
+    rating: { required: requiredA, provided: fuse.ratingA, unit: 'A' },
+    // A SKU keeps only the calculation of its most demanding circuit.
+    calculation: requiredA > explainedA ? explainFuse(fuse) : undefined,
     protects: [`the ${formatInlineName(circuitName)} cable`],
   });
 }

@@ -1,3 +1,4 @@
+import type { ItemOf } from '../catalogue/catalogue';
 import { findMinimum } from '../collections';
 import { calculateAmpacityA } from './cableSize';
 import type { Draft } from './draft';
@@ -7,6 +8,11 @@ import type { FuseFamily } from './wiring.types';
 
 /** Beyond this ratio a paid fuse would force a needlessly thick cable. */
 const MAX_OVERSIZE_RATIO = 2;
+
+function findKitAmpacityA({ orderedCablesById }: Draft, feedId: string): number | null {
+  const { gaugeMm2, conductorCount = 1 } = orderedCablesById.get(`${feedId}:positive`) ?? {};
+  return gaugeMm2 ? calculateAmpacityA({ gaugeMm2, conductorCount }, DERATING.none) : null;
+}
 
 /**
  * Returns a larger paid fuse in place of `fuse` after an edit has lowered the current of feed
@@ -18,23 +24,30 @@ export function preferOrderedFuse(
   fuse: FuseSelection | null,
   families: readonly FuseFamily[],
 ): FuseSelection | null {
-  const { catalogue, unusedOrderedQty, componentsBySku, orderedCablesById } = draft;
-  if (!fuse || unusedOrderedQty.size === 0 || unusedOrderedQty.get(fuse.item.sku)) return fuse;
+  const { catalogue, unusedOrderedQty, componentsBySku } = draft;
+  if (!fuse || unusedOrderedQty.size === 0) return fuse;
 
-  const { gaugeMm2, conductorCount = 1 } = orderedCablesById.get(`${feedId}:positive`) ?? {};
-  const kitAmpacityA = gaugeMm2
-    ? calculateAmpacityA({ gaugeMm2, conductorCount }, DERATING.none)
-    : Infinity;
+  const kitAmpacityA = findKitAmpacityA(draft, feedId);
   const maxRatingA = Math.min(
     fuse.requirement.maxRatingA ?? Infinity,
     MAX_OVERSIZE_RATIO * fuse.ratingA,
-    kitAmpacityA,
+    kitAmpacityA ?? Infinity,
   );
-  // Without a kit to show what this feed had, the rest of another circuit's pack is no evidence.
-  const isSpare = (sku: string): boolean =>
-    Boolean(unusedOrderedQty.get(sku)) && (Boolean(gaugeMm2) || !componentsBySku.has(sku));
-  const paidFuses = families.flatMap(
-    (family) => selectFuse(catalogue, { ...fuse.requirement, maxRatingA }, [family], isSpare) ?? [],
+  const requirement = { ...fuse.requirement, maxRatingA };
+  const findPaidFuse = (
+    isEligible: (item: ItemOf<'fuse'>) => boolean,
+  ): FuseSelection | undefined => {
+    const isAvailable = (item: ItemOf<'fuse'>): boolean =>
+      Boolean(unusedOrderedQty.get(item.sku)) && isEligible(item);
+    const fuses = families.flatMap(
+      (family) => selectFuse(catalogue, requirement, [family], isAvailable) ?? [],
+    );
+    return findMinimum(fuses, ({ ratingA }) => [ratingA]);
+  };
+  return (
+    findPaidFuse(({ sku, packQuantity }) => packQuantity === 1 || !componentsBySku.has(sku)) ??
+    // The rest of another circuit's pack is used only where it changes no cable.
+    findPaidFuse((item) => item === fuse.item || kitAmpacityA !== null) ??
+    fuse
   );
-  return findMinimum(paidFuses, ({ ratingA }) => [ratingA]) ?? fuse;
 }

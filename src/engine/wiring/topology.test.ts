@@ -1,5 +1,6 @@
 import { buildAppliance, buildKettle, buildStandardAppliance } from '../testing/buildProject';
-import { buildPlan, choosePart, getById } from './testing/wiringFixtures';
+import { buildChoice, buildPlan } from '../testing/planHelpers';
+import { getById } from './testing/wiringFixtures';
 
 const SUPERPACK_NG_200 = 'BAT512120740';
 const LITHIUM_NG_300 = 'BAT512130620';
@@ -15,7 +16,7 @@ const buildAppliances = (count, watts) =>
 
 describe('the battery circuit', () => {
   it('bolts a 200 Ah battery’s fuse to its terminal', () => {
-    const plan = buildPlan({ partChoices: { battery: choosePart(SUPERPACK_NG_200) } });
+    const plan = buildPlan({ partChoices: { battery: buildChoice(SUPERPACK_NG_200) } });
 
     expect(getById(plan.fuses, 'fuse:main')).toMatchObject({ family: 'mrbf', nodeId: 'battery1' });
     expect(listRoutes(filterCables(plan, 'main:'))).toEqual([
@@ -27,14 +28,14 @@ describe('the battery circuit', () => {
   });
 
   it('gives a 300 Ah battery a Class T fuse', () => {
-    const { fuses } = buildPlan({ partChoices: { battery: choosePart(LITHIUM_NG_300) } });
+    const { fuses } = buildPlan({ partChoices: { battery: buildChoice(LITHIUM_NG_300) } });
 
     expect(getById(fuses, 'fuse:main')).toMatchObject({ family: 'classT', nodeId: 'holder:main' });
   });
 
   it('gives parallel batteries equal cables and an equal share of the main current', () => {
     const plan = buildPlan({
-      partChoices: { battery: choosePart(SUPERPACK_NG_200, 3) },
+      partChoices: { battery: buildChoice(SUPERPACK_NG_200, 3) },
       measuredLengthsM: { batteryLinks: 0.8 },
     });
 

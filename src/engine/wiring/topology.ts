@@ -16,7 +16,7 @@ import { addIsolator, connectMainCircuit, selectMainFuse } from './circuits/main
 import { addMainsWiring } from './circuits/mains';
 import { addGxDevice, addShunt } from './circuits/monitor';
 import { connectSolarArray } from './circuits/solarArray';
-import { connectStarterBattery } from './circuits/starterBattery';
+import { connectStarterBattery, createStarterFeed } from './circuits/starterBattery';
 import type { Draft } from './draft';
 import { MAX_FUSE_A } from './standards';
 
@@ -39,6 +39,7 @@ export function connectSystem(draft: Draft): void {
   const { system } = draft;
   const inverter = system.inverter && addInverter(draft, system.inverter);
   const dcdcCharger = addDcdcCharger(draft, system.dcdcCharger);
+  const starterFeed = createStarterFeed(draft);
   const solarController = system.solar && addSolarController(draft, system.solar.controller);
   const mainsCharger = system.mainsCharger && addMainsCharger(draft, system.mainsCharger);
   const loads = addLoads(draft);
@@ -64,7 +65,7 @@ export function connectSystem(draft: Draft): void {
     distribution: system.bms ? addBms(draft, system.bms, busbars.main) : busbars.main,
   });
 
-  connectStarterBattery(draft, dcdcCharger.node, busbars);
+  connectStarterBattery(draft, starterFeed, dcdcCharger.node, busbars);
   if (system.solar && solarController) connectSolarArray(draft, system.solar, solarController.node);
   const hookupUnit = addMainsWiring(draft, inverter?.node, mainsCharger?.node);
   addEarthing(draft, { negativeBusbar: busbars.takeEarthPort(), mainSize, hookupUnit, inverter });

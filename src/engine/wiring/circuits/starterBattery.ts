@@ -1,7 +1,7 @@
 import type { Busbars } from '../busbars/busbars.types';
 import { createDcLoad } from '../cableSize';
 import { addNode, type Draft } from '../draft';
-import { addFusedPositive, addNegative, createFeed } from '../feeds';
+import { addFusedPositive, addNegative, createFeed, type Feed } from '../feeds';
 import { MIDI_FIRST, selectBranchFuse } from '../fuseSelection';
 import { createPortPair, createStud, getConnector } from '../ports';
 import { addRun } from '../runs';
@@ -11,13 +11,10 @@ import type { WiringNode } from '../wiring.types';
 /** The usual accessory stud on a van's battery clamp. */
 const STARTER_BATTERY_STUD = createStud('M8');
 
-/** Connects the starter battery to the DC-DC charger's input, fused at the starter battery. */
-export function connectStarterBattery(draft: Draft, charger: WiringNode, busbars: Busbars): void {
-  const { specifications } = draft.system.dcdcCharger;
-  const { maxInputCurrentA, designFuseA, manualFuseMaxA, manualCable, isolated } = specifications;
-  const name = 'Starter battery';
-  const detail = `${draft.project.alternatorA} A alternator`;
-  const node = addNode(draft, { id: 'starterBattery', kind: 'starterBattery', name, detail });
+/** Sizes the DC-DC charger's input. */
+export function createStarterFeed(draft: Draft): Feed {
+  const { maxInputCurrentA, designFuseA, manualFuseMaxA, manualCable } =
+    draft.system.dcdcCharger.specifications;
   const run = addRun(draft, {
     id: 'starter',
     name: 'Starter battery to DC-DC charger',
@@ -32,12 +29,28 @@ export function connectStarterBattery(draft: Draft, charger: WiringNode, busbars
   };
   const fuse = selectBranchFuse(draft.catalogue, requirement, MIDI_FIRST);
   const load = createDcLoad(maxInputCurrentA, DERATING.engineBay);
-  const feed = createFeed(
+  return createFeed(
     draft,
-    { id: 'starter', name, run, load, fuse },
+    { id: 'starter', name: 'Starter battery', run, load, fuse },
     { makerCables: manualCable },
   );
+}
 
+/** Connects the starter battery to the input of `charger`, fused at the starter battery. */
+export function connectStarterBattery(
+  draft: Draft,
+  feed: Feed,
+  charger: WiringNode,
+  busbars: Busbars,
+): void {
+  const { specifications } = draft.system.dcdcCharger;
+  const detail = `${draft.project.alternatorA} A alternator`;
+  const node = addNode(draft, {
+    id: 'starterBattery',
+    kind: 'starterBattery',
+    name: feed.name,
+    detail,
+  });
   const starter = createPortPair(node, STARTER_BATTERY_STUD);
   const input = createPortPair(charger, getConnector(specifications), {
     id: 'input',
@@ -45,10 +58,6 @@ export function connectStarterBattery(draft: Draft, charger: WiringNode, busbars
   });
   addFusedPositive(draft, feed, { source: starter.positive, target: input.positive });
   // A non-isolated charger has one negative terminal, and its busbar cable occupies it.
-  addNegative(
-    draft,
-    feed,
-    starter.negative,
-    isolated ? input.negative : busbars.takeBranchPort('negative'),
-  );
+  const negativeEnd = specifications.isolated ? input.negative : busbars.takeBranchPort('negative');
+  addNegative(draft, feed, starter.negative, negativeEnd);
 }

@@ -1,38 +1,18 @@
 import fc from 'fast-check';
 
 import { planSystem } from '../../planSystem';
-import { buildCart } from '../../pricing/cart';
 import type { Project } from '../../project/project.schema';
 import {
   customisedProjectArbitrary,
   projectArbitrary,
   PROPERTY_OPTIONS,
 } from '../../testing/arbitraries';
-import { buildProject } from '../../testing/buildProject';
 import { testCatalogue } from '../../testing/testCatalogue';
-
-export function buildPlan(overrides: Partial<Project> = {}) {
-  return planSystem(buildProject(overrides), testCatalogue);
-}
 
 export function getById<T extends { id: string }>(values: readonly T[], id: string | null): T {
   const value = values.find((candidate) => candidate.id === id);
   if (!value) throw new Error(`no value has id=${id}`);
   return value;
-}
-
-export function choosePart(sku: string, qty = 1) {
-  return { source: 'catalogue' as const, sku, qty, ownedQty: 0 };
-}
-
-/** Returns `project` as the server sends it once its whole cart is paid for. */
-export function orderCart(project: Project): Project {
-  const { lines } = buildCart(project, planSystem(project, testCatalogue), testCatalogue);
-  return {
-    ...project,
-    schematicUnlocked: true,
-    orderedLines: lines.map(({ sku, qty }) => ({ sku, qty })),
-  };
 }
 
 /** Returns `project` as the server sends it once a kit is paid for. */
