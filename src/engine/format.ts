@@ -4,6 +4,9 @@ export const MINUTES_PER_HOUR = 60;
 
 /** Formats 1240.56 as "1,241". Avoids `Intl`, which crosses into Java per call on Android. */
 export function formatNumber(value: number, maxFractionDigits = 0): string {
+  if (Number.isInteger(value) && Math.abs(value) < 1000) {
+    return String(value);
+  }
   const [integerPart = '', fractionPart] = String(Number(value.toFixed(maxFractionDigits))).split(
     '.',
   );
