@@ -4,11 +4,11 @@ export const BATTERY_POINT_ID = 'battery';
 
 /** Where most conversions have these parts. Appliances have no typical position. */
 const TYPICAL_POSITIONS = new Map<string, LayoutPosition>([
-  [BATTERY_POINT_ID, { x: 0.84, y: 0.8 }],
-  ['starterBattery', { x: 0.6, y: 0.06 }],
-  ['roofEntry', { x: 0.5, y: 0.56 }],
-  ['hookupInlet', { x: 0.84, y: 0.92 }],
-  ['sockets', { x: 0.16, y: 0.68 }],
+  [BATTERY_POINT_ID, { x: 0.8, y: 0.86 }],
+  ['starterBattery', { x: 0.55, y: 0.07 }],
+  ['roofEntry', { x: 0.5, y: 0.52 }],
+  ['hookupInlet', { x: 0.8, y: 0.66 }],
+  ['sockets', { x: 0.2, y: 0.76 }],
 ]);
 
 export function findLayoutPosition(project: Project, pointId: string): LayoutPosition | undefined {
