@@ -13,7 +13,7 @@ export const APPLIANCE_GROUP_LABELS: Record<ApplianceGroup, string> = {
   custom: 'Your own',
 };
 
-export interface StandardAppliance extends Omit<
+interface StandardAppliance extends Omit<
   Appliance,
   'enabled' | 'custom' | 'qty' | 'mutuallyExclusive'
 > {

@@ -5,7 +5,7 @@ import type { CatalogueChoice, MainRole } from '../project/partChoice.schema';
 import type { Project } from '../project/project.schema';
 import { createCustomBattery, createCustomInverter, createCustomPanel } from './customItems';
 
-export const CATEGORIES_BY_ROLE = {
+const CATEGORIES_BY_ROLE = {
   battery: ['battery'],
   bms: ['bms'],
   solarPanel: ['solarPanel'],

@@ -19,8 +19,9 @@ export interface Loads {
   acPeak: SimultaneousLoad;
   /** Without start-up surges: sizes the battery's current. */
   acRunning: SimultaneousLoad;
-  dcPowerW: number;
-  /** The current that `acRunning` and `dcPowerW` draw from the battery together. */
+  /** Battery-powered DC appliances. */
+  dcAppliances: Appliance[];
+  /** The current that `acRunning` and `dcAppliances` draw from the battery together. */
   dischargeCurrentA: number;
 }
 
@@ -32,7 +33,7 @@ export function isMutuallyExclusive({
   return mutuallyExclusive ?? watts >= MUTUALLY_EXCLUSIVE_MIN_W;
 }
 
-export function calculateRunningW({ watts, qty }: Appliance): number {
+function calculateRunningW({ watts, qty }: Appliance): number {
   return watts * qty;
 }
 
@@ -73,9 +74,16 @@ export function calculateLoads(appliances: readonly Appliance[]): Loads {
     acAppliances,
     acPeak: findSimultaneousLoad(acAppliances, calculatePeakW),
     acRunning,
-    dcPowerW,
+    dcAppliances,
     dischargeCurrentA: removeFloatError(
       calculateInverterInputA(acRunning.powerW) + dcPowerW / NOMINAL_VOLTAGE_V,
     ),
   };
+}
+
+/** Lists the appliances that draw `dischargeCurrentA`, the largest first. */
+export function listRunningAppliances({ acRunning, dcAppliances }: Loads): Appliance[] {
+  return [...acRunning.appliances, ...dcAppliances].sort(
+    (a, b) => calculateRunningW(b) - calculateRunningW(a),
+  );
 }

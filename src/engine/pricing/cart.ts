@@ -37,7 +37,7 @@ function listDemands(
   return [...demandsBySku.values()].filter(({ item }) => !item.kitOnly);
 }
 
-/** The quantity that the builder wants in all, paid units included. */
+/** The total quantity of the line, paid units included. */
 function resolveTotalQty(plannedQty: number, override: CartOverride | undefined): number {
   if (!override) return plannedQty;
   // Adding a spare must not cap what a later plan needs.

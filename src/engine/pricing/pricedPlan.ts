@@ -5,7 +5,7 @@ import { planSystem } from '../planSystem';
 import type { Project } from '../project/project.schema';
 import { buildCart } from './cart';
 
-export interface PricedPlan {
+interface PricedPlan {
   plan: Plan;
   totalPence: number;
 }

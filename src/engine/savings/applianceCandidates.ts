@@ -86,7 +86,7 @@ export function listGasKettleCandidates(project: Project, plan: Plan): SavingCan
   ];
 }
 
-/** Tries the AC appliances that weigh most on the inverter, and those that weigh most on the battery. */
+/** Tries the AC appliance with the highest peak power, and those with the highest daily energy. */
 export function listHookupOnlyCandidates(plan: Plan): SavingCandidate[] {
   const byEnergy = listOptionalUses(plan)
     .map(({ appliance }) => appliance)

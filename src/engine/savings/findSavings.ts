@@ -16,7 +16,7 @@ import { listProjectCandidates } from './projectCandidates';
 import type { Saving } from './saving.types';
 
 const MAX_SAVING_COUNT = 5;
-/** A smaller saving is not worth a change of habit. */
+/** Smaller savings are not offered. */
 const MIN_SAVING_PENCE = 1000;
 
 function getHeadline(plan: Plan, role: MainRole): string {
@@ -60,7 +60,7 @@ export function findSavings(project: Project, catalogue: Catalogue): Saving[] {
     if (addsProblem || savingPence < MIN_SAVING_PENCE) return [];
     return [{ ...candidate, savingPence, effects: listEffects(baseline.plan, plan) }];
   });
-  // Candidates are in order of increasing sacrifice, so each appliance keeps its mildest change.
+  // Candidates are ordered by trade-off, so each appliance keeps its least restrictive change.
   return savings
     .filter(isFirstForAppliance)
     .sort((a, b) => b.savingPence - a.savingPence)

@@ -1,4 +1,5 @@
 import type { Diagnostic } from '../../diagnostic.types';
+import { listRunningAppliances } from '../../energy/loads';
 import { formatCount } from '../../format';
 import { formatAmount, formatRequirement, summariseNames } from '../reasonText';
 import type { BatteryBank } from '../selectedSystem.types';
@@ -14,9 +15,9 @@ function describeFault(
 ): Pick<Diagnostic, 'message' | 'remedy'> {
   switch (fault) {
     case 'batteryCurrentExceeded': {
-      const names = summariseNames(loads.acRunning.appliances.map(({ name }) => name));
+      const names = summariseNames(listRunningAppliances(loads).map(({ name }) => name));
       return {
-        message: `With ${names || 'everything'} on you draw ${formatRequirement(loads.dischargeCurrentA, 'A')}, and the battery can supply ${formatAmount(bank.maxDischargeA, 'A', 1)}. It would cut out.`,
+        message: `With ${names} on you draw ${formatRequirement(loads.dischargeCurrentA, 'A')}, and the battery can supply ${formatAmount(bank.maxDischargeA, 'A', 1)}. It would cut out.`,
         remedy:
           'Fit batteries that supply more current, or use your most powerful appliances only on hookup.',
       };

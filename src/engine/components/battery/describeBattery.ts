@@ -1,4 +1,5 @@
 import { NOMINAL_VOLTAGE_V, USABLE_CAPACITY_FRACTION } from '../../energy/constants';
+import { listRunningAppliances } from '../../energy/loads';
 import { formatCount } from '../../format';
 import { MAIN_ROLE_LABELS } from '../../project/labels';
 import { roundUp } from '../../rounding';
@@ -28,8 +29,9 @@ function describeAdditions(additions: readonly BankFault[], requirement: BankReq
   const { loads, inverterMinAh, energyAh } = requirement;
   const causes: string[] = [];
   if (additions.includes('batteryCurrentExceeded')) {
-    const [largestLoad] = loads.acRunning.appliances;
-    const loadText = largestLoad ? `your ${getShortName(largestLoad)}` : 'everything';
+    const [largestLoad] = listRunningAppliances(loads);
+    const loadText =
+      largestLoad?.kind === 'AC' ? `your ${getShortName(largestLoad)}` : 'everything';
     causes.push(
       `it must supply ${formatRequirement(loads.dischargeCurrentA, 'A')} of current without cutting out when ${loadText} is on`,
     );

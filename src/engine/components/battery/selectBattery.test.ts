@@ -9,7 +9,6 @@ import {
   buildPlan,
   findComponent,
   findDiagnostic,
-  listCodes,
   SKUS,
 } from '../../testing/planHelpers';
 
@@ -159,6 +158,9 @@ describe('a demand above four batteries', () => {
     });
 
     expect(plan.sizing.batteryAh).toBe(800);
-    expect(listCodes(plan, 'error')).toContain('batteryCurrentExceeded');
+    expect(findDiagnostic(plan, 'batteryCurrentExceeded')).toMatchObject({
+      severity: 'error',
+      message: expect.stringContaining('With Kettle and Projector on you draw 408 A'),
+    });
   });
 });

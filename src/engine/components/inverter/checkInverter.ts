@@ -1,8 +1,9 @@
 import type { Diagnostic, Fix } from '../../diagnostic.types';
 import type { Loads } from '../../energy/loads';
+import { formatList } from '../../format';
 import type { Appliance } from '../../project/appliance.schema';
 import { createHookupOnlyFix, findExcessAppliances } from './hookupOnlyFix';
-import { formatAmount, summariseNames } from '../reasonText';
+import { formatAmount } from '../reasonText';
 import type { Inverter } from '../selectedSystem.types';
 import type { SelectionContext } from '../selection';
 import { createUpgradeFix } from '../upgradeFix';
@@ -51,7 +52,7 @@ function reportOverload(context: SelectionContext, sizing: InverterSizing): Diag
     severity: 'error',
     role: 'inverter',
     message:
-      `With ${summariseNames(names) || 'induction cooking'} you need ${formatAmount(requiredW, 'W')}, and ` +
+      `With ${formatList(names) || 'induction cooking'} you need ${formatAmount(requiredW, 'W')}, and ` +
       `${inverter === recommended ? 'our largest' : 'your'} inverter delivers ${formatAmount(continuousPowerW, 'W')}.`,
     remedy: isLargest
       ? 'Use your most powerful appliances only on hookup or one at a time, or choose lower-power models.'

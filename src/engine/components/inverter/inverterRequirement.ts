@@ -2,7 +2,7 @@ import type { Cooking } from '../../project/project.schema';
 import { roundUp } from '../../rounding';
 
 export const INVERTER_HEADROOM_FACTOR = 1.25;
-export const INDUCTION_MIN_INVERTER_W = 3000;
+const INDUCTION_MIN_INVERTER_W = 3000;
 
 export function addHeadroom(peakW: number): number {
   return roundUp(peakW * INVERTER_HEADROOM_FACTOR);
