@@ -30,6 +30,7 @@ export type RootStackParamList = {
   CableLength: ProjectParams & { runId: string };
   ShoppingList: ProjectParams;
   AddPart: ProjectParams;
+  CartLine: ProjectParams & { sku: string };
   Checkout: ProjectParams & { kitOnly?: boolean };
   OrderDetail: { orderId: string };
   Schematic: ProjectParams & { cableId?: string };

@@ -1,4 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+
+import { ApiError } from '@/lib/apiError';
+import { httpClient } from '@/lib/httpClient';
+import { queryClient } from '@/lib/queryClient';
+import { hideToast } from '@/shared/utils/toast';
+import { resetStores } from '@/stores/testing/seedStores';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -15,7 +22,29 @@ jest.mock(
 );
 // The preset's mock returns zeros, which would make every generated id equal.
 jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
   getRandomBytes: jest.requireActual('node:crypto').randomBytes,
 }));
 
-beforeEach(() => AsyncStorage.clear());
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./MockModal').MockModal,
+}));
+
+httpClient.defaults.adapter = ({ url }) =>
+  Promise.reject(new ApiError(null, { code: 'unreachable', message: `${url} is not mocked` }));
+
+// An infinite gcTime starts no timer, which would keep Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, retryDelay: 0, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  resetStores();
+  hideToast();
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
