@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.catalogue import FUSE_SKU, get_product, update_product
+from tests.support.clock import advance_clock
 from tests.support.orders import (
     create_authorised_order,
     create_paid_order,
@@ -14,7 +15,6 @@ from tests.support.orders import (
     run_after_next_call,
 )
 from tests.support.projects import put_project
-from vanloom.database import get_utc_now
 from vanloom.orders.payment import start_charge
 from vanloom.orders.settlement import CARD_ENTRY_TIMEOUT, GATEWAY_RETRY_DELAY, settle_stale_orders
 
@@ -22,7 +22,7 @@ from vanloom.orders.settlement import CARD_ENTRY_TIMEOUT, GATEWAY_RETRY_DELAY, s
 @pytest.fixture
 def settle_after(database, gateway, time_machine):
     def advance_and_settle(delay, gateway=gateway):
-        time_machine.move_to(get_utc_now() + delay)
+        advance_clock(time_machine, seconds=delay.total_seconds())
         settle_stale_orders(database, gateway)
 
     return advance_and_settle

@@ -27,10 +27,15 @@ _templates = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
-_templates.filters.update(pence=format_pence, timestamp=format_timestamp, number="{:,.10g}".format)
-_templates.globals.update(
-    root=ROOT_PATH, labels=labels, kit_names=KIT_NAMES, vat_rate_pct=VAT_RATE_PCT
+_templates.filters.update(
+    figure=labels.format_value,
+    identifier=labels.format_identifier,
+    number="{:,.10g}".format,
+    pence=format_pence,
+    termination=labels.format_termination,
+    timestamp=format_timestamp,
 )
+_templates.globals.update(root=ROOT_PATH, kit_names=KIT_NAMES, vat_rate_pct=VAT_RATE_PCT)
 
 
 def render_page(

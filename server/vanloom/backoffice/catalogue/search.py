@@ -17,7 +17,7 @@ PREDICATES: dict[ItemFilter, Callable[[CatalogueItem], bool]] = {
 def search_items(
     items: list[CatalogueItem], search_text: str, category: str, item_filter: ItemFilter
 ) -> list[CatalogueItem]:
-    """An empty `category` matches every item. Parts come before kit materials."""
+    """An empty `category` matches every item. Accessories and kit materials come last."""
     words = search_text.lower().split()
     matching_items = [
         item
@@ -26,4 +26,4 @@ def search_items(
         and PREDICATES[item_filter](item)
         and all(word in f"{item.sku} {item.name} {item.manufacturer}".lower() for word in words)
     ]
-    return sorted(matching_items, key=lambda item: item.kit_only)
+    return sorted(matching_items, key=lambda item: (item.kit_only, item.category == "accessory"))

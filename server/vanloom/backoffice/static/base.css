@@ -26,7 +26,7 @@ body {
   min-height: 100vh;
   background:
     radial-gradient(600px 360px at 100% 0, var(--accent-tint), transparent) no-repeat,
-    linear-gradient(#fdfbf5, #f5efe0);
+    linear-gradient(#fdfbf5, var(--background) 160px, #f5efe0);
   color: var(--text);
   font:
     0.9375rem/1.4 -apple-system,

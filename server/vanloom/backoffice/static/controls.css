@@ -225,6 +225,11 @@ legend {
   white-space: nowrap;
 }
 
+.highlighted .badge.accent {
+  background: var(--accent);
+  color: var(--text);
+}
+
 .banner {
   display: flex;
   gap: 10px;

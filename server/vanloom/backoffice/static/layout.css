@@ -164,6 +164,15 @@
     grid-template-columns: minmax(0, 1fr);
   }
 
+  /* In one column, a long card follows the short ones of both columns. */
+  .columns > .stack {
+    display: contents;
+  }
+
+  .card.long {
+    order: 1;
+  }
+
   .top-bar nav {
     order: 1;
     width: 100%;

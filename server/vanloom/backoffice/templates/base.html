@@ -15,7 +15,7 @@
     <main class="narrow stack">
       <div class="row spread">
         <span class="brand"><img src="{{ root }}/static/logo.svg" alt="">Vanloom</span>
-        <span class="badge accent">Back office</span>
+        <span class="badge info">Back office</span>
       </div>
       {% block panel %}{% endblock %}
     </main>

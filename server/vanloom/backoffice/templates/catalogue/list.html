@@ -13,7 +13,7 @@
     <select name="category" aria-label="Category">
       <option value="">All categories</option>
       {% for value in categories %}
-      <option value="{{ value }}" {{ "selected" if value == category }}>{{ labels.format_identifier(value) }}</option>
+      <option value="{{ value }}" {{ "selected" if value == category }}>{{ value | identifier }}</option>
       {% endfor %}
     </select>
     <button class="button">Search</button>
@@ -32,7 +32,7 @@
             {{ products.picture(item, "tile") }}
             <div>
               <a class="row-link" href="{{ root }}/catalogue/{{ item.sku }}">{{ item.name }}</a>
-              <p class="caption">{{ item.sku }} · {{ labels.format_identifier(item.category) }}</p>
+              <p class="caption">{{ item.sku }} · {{ item.category | identifier }}</p>
             </div>
           </div>
         </td>

@@ -7,7 +7,7 @@
 <div class="columns">
   <div class="stack">
     {% include "catalogue/price_form.html" %}
-    <section class="card stack tight">
+    <section class="card long stack tight">
       <h2>Figures</h2>
       <p class="muted">Plans are sized from these. Check the unverified ones against the maker’s manual.</p>
       {% set figures = dict(
@@ -17,8 +17,8 @@
       <dl class="figures">
         {% for name, value in figures.items() if value != [] %}
         <div>
-          <dt>{{ labels.format_identifier(name) }} {% if name in item.unverified_fields %}<span class="badge warning">Unverified</span>{% endif %}</dt>
-          <dd>{{ value if name in ("name", "sku") else value | join(", ") if name == "requiredSkus" else labels.format_value(value) }}</dd>
+          <dt>{{ name | identifier }} {% if name in item.unverified_fields %}<span class="badge warning">Unverified</span>{% endif %}</dt>
+          <dd>{{ value if name in ("name", "sku") else value | join(", ") if name == "requiredSkus" else value | figure }}</dd>
         </div>
         {% endfor %}
       </dl>

@@ -13,11 +13,11 @@
         <td class="quantity no-wrap">{% if cable.conductor_count > 1 %}{{ cable.conductor_count }} × {% endif %}{{ "%.2f" | format(cable.length_m) }} m</td>
         <td class="full-width no-wrap">
           <span class="swatch {{ cable.colour or 'mains' }}"></span><strong>{{ cable.gauge_mm2 | number }} mm²</strong>
-          <p class="caption">{{ labels.format_value([cable.colour, cable.cable_type] | select | list) }}</p>
+          <p class="caption">{{ [cable.colour, cable.cable_type] | select | map("identifier") | join(" · ") }}</p>
           {% if cable.has_default_termination %}<span class="badge warning">Confirm the ends</span>{% endif %}
         </td>
-        <td><strong>{{ labels.format_termination(cable.from_termination) }}</strong><p class="caption">{{ cable.from_name }}</p></td>
-        <td><strong>{{ labels.format_termination(cable.to_termination) }}</strong><p class="caption">{{ cable.to_name }}</p></td>
+        <td><strong>{{ cable.from_termination | termination }}</strong><p class="caption">{{ cable.from_name }}</p></td>
+        <td><strong>{{ cable.to_termination | termination }}</strong><p class="caption">{{ cable.to_name }}</p></td>
       </tr>
       {% endfor %}
     </tbody>

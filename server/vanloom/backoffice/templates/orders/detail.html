@@ -17,7 +17,7 @@
 <div class="columns">
   <div class="stack">
     {% include "orders/status_card.html" %}
-    <section class="card flush">
+    <section class="card flush long">
       <table class="records">
         <thead><tr><th>Item</th><th class="end wide-only">Each</th><th class="end">Total</th></tr></thead>
         <tbody>
