@@ -44,7 +44,7 @@ function describeTarget(cable: Cable): string {
 function listVoltageChecks({ cable, source }: FusedCircuit): string[] {
   return [
     `Follow ${cable.label} by hand. It must end at ${describeTarget(cable)}.`,
-    `Set the meter to DC volts. Put the red probe on “+” of ${formatDefiniteName(source.name)}, and the black probe on bare chassis.`,
+    `Set the meter to DC volts, with its red lead in the V socket. Put the red probe on “+” of ${formatDefiniteName(source.name)}, and the black probe on bare chassis.`,
     'It must show the battery’s voltage with no minus sign. If it shows zero or a minus sign, the black cable is loose or on the wrong terminal: stop and correct it.',
   ];
 }
