@@ -49,8 +49,11 @@ export interface TextBox {
 /** Breaks at spaces, or inside a word wider than `maxWidth`. Overflow ends in an ellipsis. */
 export function wrapText(text: string, box: TextBox): string[] {
   const { fontSize, maxWidth, maxLineCount } = box;
+  if (!text || maxLineCount === 0) {
+    return [];
+  }
   if (estimateTextWidth(text, fontSize) <= maxWidth) {
-    return text ? [text] : [];
+    return [text];
   }
   if (maxLineCount === 1) {
     const prefixWidth = maxWidth - estimateTextWidth(ELLIPSIS, fontSize);

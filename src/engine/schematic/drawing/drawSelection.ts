@@ -2,7 +2,7 @@ import type { DrawingPalette } from '@/lib/palette';
 
 import { inflateRect } from '../geometry';
 import type { Schematic, Selection } from '../schematic.types';
-import { drawStroke } from './drawWire';
+import { drawStroke, getOuterWidth } from './drawWire';
 import type { Shape } from './shape.types';
 import { drawPolyline, drawRect } from './shapes';
 
@@ -30,7 +30,7 @@ export function drawSelection(
     .flatMap((wire) => [
       drawPolyline(wire.points, {
         stroke: palette.accent,
-        strokeWidth: wire.strokeWidth + 2 * HIGHLIGHT_MARGIN,
+        strokeWidth: getOuterWidth(wire.style, wire.strokeWidth) + 2 * HIGHLIGHT_MARGIN,
       }),
       ...drawStroke(wire, palette),
     ]);

@@ -23,7 +23,7 @@ const LEGEND_ENTRIES: [sample: WireStyle | 'fuse', name: string][] = [
   ['earth', 'Chassis bond'],
   ['data', 'Data'],
   ['fuse', 'Fuse'],
-  ['fault', 'No cable fits'],
+  ['fault', 'No size fits'],
 ];
 
 function drawSample(sample: WireStyle | 'fuse', { x, y }: Point, palette: DrawingPalette): Shape[] {

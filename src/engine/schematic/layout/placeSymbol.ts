@@ -7,12 +7,16 @@ import { type Draft, getNode, getSectionIndex } from './draft';
 const BOX_LINE_COUNT = 3;
 const CHASSIS_SIZE = { width: 56, height: 36 };
 
-/** Fits the node's name and detail into three lines, of which the name may take two. */
+/** Wraps the node's name, then its detail into the lines that remain. */
 export function placeSymbol(draft: Draft, nodeId: string, form: SymbolForm, rect: Rect): Rect {
   const node = getNode(draft, nodeId);
   const innerWidth = rect.width - (form === 'box' ? BOX.textOffset : 0) - BOX.padding / 2;
   const maxWidth = form === 'bar' ? BAR_NAME_WIDTH : innerWidth;
-  const nameLines = wrapText(node.name, { ...TEXT_STYLES.name, maxWidth, maxLineCount: 2 });
+  const nameLines = wrapText(node.name, {
+    ...TEXT_STYLES.name,
+    maxWidth,
+    maxLineCount: BOX_LINE_COUNT,
+  });
   const maxLineCount = BOX_LINE_COUNT - nameLines.length;
   const detailLines = wrapText(node.detail, { ...TEXT_STYLES.detail, maxWidth, maxLineCount });
   draft.symbols.push({

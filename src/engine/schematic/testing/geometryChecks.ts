@@ -1,7 +1,8 @@
 // These checks share no code with the layout, so that a fault there cannot hide itself.
 import type { Plan } from '../../plan.types';
+import type { Elements } from '../drawing/drawSchematic';
 import type { Point, Rect } from '../geometry';
-import type { Schematic, Wire } from '../schematic.types';
+import type { Wire } from '../schematic.types';
 
 /** Parallel wires closer than this would read as one. */
 const MIN_WIRE_SEPARATION = 8;
@@ -46,13 +47,13 @@ function listSegmentExtents({ id, points }: Wire): Extent[] {
   });
 }
 
-function listSymbolExtents({ symbols }: Schematic, forms: string[]) {
+function listSymbolExtents({ symbols }: Elements, forms: string[]) {
   return symbols
     .filter(({ form }) => forms.includes(form))
     .map(({ node, rect }) => createExtent(`node ${node.id}`, node.id, rect));
 }
 
-function listAnnotationExtents({ wires }: Schematic, kinds: string[]) {
+function listAnnotationExtents({ wires }: Elements, kinds: string[]) {
   return wires.flatMap(({ id, annotations }) =>
     annotations
       .filter(({ kind }) => kinds.includes(kind))
@@ -72,7 +73,7 @@ function findPairs(
   );
 }
 
-export function findOverlaps(schematic: Schematic) {
+export function findOverlaps(schematic: Elements) {
   const symbols = listSymbolExtents(schematic, ['box', 'panel', 'chassis', 'bar']);
   const texts = listAnnotationExtents(schematic, ['label', 'fuse', 'caption']);
   // A terminal's tag straddles the edge of its own symbol, and of no other.
@@ -87,7 +88,7 @@ export function findOverlaps(schematic: Schematic) {
   ];
 }
 
-export function findObstructedWires(schematic: Schematic) {
+export function findObstructedWires(schematic: Elements) {
   const segments = schematic.wires.flatMap(listSegmentExtents);
   const obstacles = [
     ...listSymbolExtents(schematic, ['box', 'panel', 'chassis', 'fuse']),
@@ -105,7 +106,7 @@ export function findObstructedWires(schematic: Schematic) {
   ];
 }
 
-export function findSharedSegments(schematic: Schematic) {
+export function findSharedSegments(schematic: Elements) {
   const segments = schematic.wires.flatMap(listSegmentExtents);
   const isVertical = ({ left, right }: Extent) => left === right;
   return findPairs(
@@ -116,14 +117,14 @@ export function findSharedSegments(schematic: Schematic) {
   );
 }
 
-export function findDiagonalSegments(schematic: Schematic) {
+export function findDiagonalSegments(schematic: Elements) {
   return schematic.wires
     .flatMap(listSegmentExtents)
     .filter(({ left, top, right, bottom }) => (left === right) === (top === bottom))
     .map(({ name }) => name);
 }
 
-export function findMisconnectedWires({ wires, symbols }: Schematic, plan: Plan) {
+export function findMisconnectedWires({ wires, symbols }: Elements, plan: Plan) {
   const endsOn = (wire: Wire, point: Point, nodeId: string, polarity: string) =>
     symbols.some(({ node, rect }) => node.id === nodeId && containsPoint(rect, point)) &&
     wire.annotations
@@ -144,7 +145,7 @@ export function findMisconnectedWires({ wires, symbols }: Schematic, plan: Plan)
 }
 
 /** Returns the labels and fuses that do not touch the wire that they describe. */
-export function findDetachedTags(schematic: Schematic) {
+export function findDetachedTags(schematic: Elements) {
   const segments = schematic.wires.flatMap(listSegmentExtents);
   return listAnnotationExtents(schematic, ['label', 'fuse'])
     .filter(

@@ -8,7 +8,7 @@ import {
   projectArbitrary,
   PROPERTY_OPTIONS,
 } from '../../testing/arbitraries';
-import { buildAppliance, buildStandardAppliance } from '../../testing/buildProject';
+import { buildAppliance, buildProject, buildStandardAppliance } from '../../testing/buildProject';
 import { testCatalogue } from '../../testing/testCatalogue';
 
 const MAX_STANDARD_COUNT = 25;
@@ -48,8 +48,21 @@ const variedProjectArbitrary = fc.oneof(
     .map(([project, appliances]) => ({ ...project, appliances })),
 );
 
+const smallestProject = buildProject({ appliances: [], roofAreaM2: 0 });
+const largestProject = buildProject({
+  systemTier: 'topspec',
+  monitorTier: 'touchscreen',
+  appliances: Array.from({ length: MAX_STANDARD_COUNT + MAX_CUSTOM_COUNT }, (_, index) =>
+    buildAppliance({ id: `custom-${index}`, name: 'W'.repeat(LIMITS.nameLength.max) }),
+  ),
+});
+
 export function samplePlans(planCount: number, seed = PROPERTY_OPTIONS.seed) {
   return fc
-    .sample(variedProjectArbitrary, { seed, numRuns: planCount })
+    .sample(variedProjectArbitrary, {
+      seed,
+      numRuns: planCount,
+      examples: [smallestProject, largestProject],
+    })
     .map((project) => ({ project, plan: planSystem(project, testCatalogue) }));
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Plan } from '@/engine/plan.types';
-import { describeConnection } from '@/engine/schematic/cableTable';
+import { describeConnection, isLengthEstimated } from '@/engine/schematic/cableTable';
 import { describeGaugeLimit, describeRoute } from '@/engine/wiring/cableText';
 import type { Cable } from '@/engine/wiring/wiring.types';
 import { layout, spacing } from '@/lib/theme';
@@ -52,11 +52,12 @@ export function CableDetails({
       leading={<CableLabel cable={cable} />}
       onClose={onClose}
     >
-      <CableFigures cable={cable} onEditLength={onEditLength} />
       {error && <Banner tone="error" icon="warning" message={`${error.message} ${error.remedy}`} />}
+      <CableFigures cable={cable} onEditLength={onEditLength} />
       {!fault && (
         <AppText variant="caption" color="secondary">
           {describeGaugeLimit(cable)}
+          {isLengthEstimated(cable) && ' The length is an estimate, so measure it.'}
         </AppText>
       )}
       {fuse && <DetailRow name="Fuse" value={describeFuse(fuse)} />}

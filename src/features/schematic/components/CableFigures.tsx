@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatLength } from '@/engine/format';
-import { formatDrop, formatFuse, isLengthEstimated } from '@/engine/schematic/cableTable';
+import { formatDrop, formatFuse } from '@/engine/schematic/cableTable';
 import { formatGauge } from '@/engine/wiring/cableText';
 import type { Cable } from '@/engine/wiring/wiring.types';
 import { colors, layout, radii, spacing } from '@/lib/theme';
@@ -12,9 +12,9 @@ import { PressableScale } from '@/shared/components/PressableScale';
 
 import { describeLengthAction } from '../utils/cableDescription';
 
-function FigureText({ name, value }: { name: string; value: string }): ReactElement {
+function FigureTile({ name, value }: { name: string; value: string }): ReactElement {
   return (
-    <View>
+    <View accessible style={styles.tile}>
       <AppText variant="small" color="muted">
         {name}
       </AppText>
@@ -29,47 +29,49 @@ interface CableFiguresProps {
 }
 
 export function CableFigures({ cable, onEditLength }: CableFiguresProps): ReactElement {
-  const { runId } = cable;
-  const length = {
-    name: isLengthEstimated(cable) ? 'Est. length' : 'Length',
-    value: formatLength(cable.lengthM),
-  };
-  const fixedFigures = [
-    ...(runId ? [] : [length]),
-    { name: 'Gauge', value: formatGauge(cable) },
-    { name: cable.conductorType === 'mains' ? 'Breaker' : 'Fuse', value: formatFuse(cable) },
-    { name: 'Drop', value: formatDrop(cable) },
-  ];
+  const { runId, fuseA, dropPct, conductorType } = cable;
+  const length = formatLength(cable.lengthM);
 
   return (
     <View style={styles.figures}>
-      {runId && (
+      {runId ? (
         <PressableScale
           role="button"
           aria-label={describeLengthAction(cable)}
           onPress={() => onEditLength(runId)}
           style={[styles.tile, styles.editable]}
         >
-          <FigureText {...length} />
-          <Icon name="pencil" size={14} color="accent" />
+          <View style={styles.editableName}>
+            <AppText variant="small" color="accent">
+              Length
+            </AppText>
+            <Icon name="create-outline" size={13} color="accent" />
+          </View>
+          <AppText variant="bodyStrong">{length}</AppText>
         </PressableScale>
+      ) : (
+        <FigureTile name="Length" value={length} />
       )}
-      {fixedFigures.map((figure) => (
-        <View accessible key={figure.name} style={styles.tile}>
-          <FigureText {...figure} />
-        </View>
-      ))}
+      <FigureTile name="Gauge" value={formatGauge(cable)} />
+      {fuseA !== null && (
+        <FigureTile
+          name={conductorType === 'mains' ? 'Breaker' : 'Fuse'}
+          value={formatFuse(cable)}
+        />
+      )}
+      {dropPct !== null && <FigureTile name="Drop" value={formatDrop(cable)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { ...layout.wrap, gap: spacing.xs + spacing.xxs },
+  figures: { ...layout.wrap, gap: spacing.xs },
   tile: {
     flexGrow: 1,
     padding: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
-  editable: { ...layout.rowBetween, columnGap: spacing.xxs, backgroundColor: colors.accentTint },
+  editable: { backgroundColor: colors.accentTint },
+  editableName: { ...layout.rowBetween, columnGap: spacing.xxs },
 });

@@ -23,8 +23,8 @@ export function CableLengthCell({ cable, onEditLength }: CableLengthCellProps): 
   if (!runId) {
     return <View style={styles.cell}>{length}</View>;
   }
-  const isEstimated = isLengthEstimated(cable);
-  const tone = isEstimated ? 'accent' : 'success';
+  const isConfirmed = !isLengthEstimated(cable) && !cable.fault;
+  const tone = isConfirmed ? 'success' : 'accent';
 
   return (
     <PressableScale
@@ -34,7 +34,7 @@ export function CableLengthCell({ cable, onEditLength }: CableLengthCellProps): 
       style={[styles.cell, { backgroundColor: tones[tone].background }]}
     >
       {length}
-      <Icon name={isEstimated ? 'pencil' : 'checkmark'} size={11} color={tone} />
+      <Icon name={isConfirmed ? 'checkmark' : 'create-outline'} size={13} color={tone} />
     </PressableScale>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { layout, spacing } from '@/lib/theme';
+import { drawingPalette, layout, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { BottomBar } from '@/shared/components/BottomBar';
 import { IconButton } from '@/shared/components/IconButton';
@@ -20,33 +20,36 @@ export function DetailPanel({ title, leading, onClose, children }: DetailPanelPr
   const maxHeight = useWindowDimensions().height * MAX_BODY_HEIGHT_FRACTION;
 
   return (
-    <BottomBar rounded>
-      <View style={styles.header}>
-        {leading}
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="bodyStrong"
-          numberOfLines={2}
-          style={layout.fill}
+    <View style={styles.corners}>
+      <BottomBar rounded>
+        <View style={styles.header}>
+          {leading}
+          <AppText
+            role="heading"
+            aria-live="polite"
+            variant="bodyStrong"
+            numberOfLines={2}
+            style={layout.fill}
+          >
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close details" variant="plain" onPress={onClose} />
+        </View>
+        <ScrollView
+          tabIndex={0}
+          persistentScrollbar
+          style={{ maxHeight }}
+          contentContainerStyle={styles.body}
         >
-          {title}
-        </AppText>
-        <IconButton icon="close" label="Close details" variant="plain" onPress={onClose} />
-      </View>
-      <ScrollView
-        tabIndex={0}
-        persistentScrollbar
-        style={{ maxHeight }}
-        contentContainerStyle={styles.body}
-      >
-        {children}
-      </ScrollView>
-    </BottomBar>
+          {children}
+        </ScrollView>
+      </BottomBar>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  corners: { backgroundColor: drawingPalette.paper },
   header: {
     ...layout.row,
     gap: spacing.sm,

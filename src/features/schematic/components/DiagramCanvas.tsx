@@ -1,24 +1,19 @@
-import { type ReactElement, useEffect, useEffectEvent, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { drawSchematic } from '@/engine/schematic/drawing/drawSchematic';
 import { drawSelection } from '@/engine/schematic/drawing/drawSelection';
-import {
-  inflateRect,
-  measureDistanceToRect,
-  type Point,
-  type Size,
-} from '@/engine/schematic/geometry';
+import { inflateRect, type Point, type Size } from '@/engine/schematic/geometry';
 import { findSelection, locateSelection } from '@/engine/schematic/hitTest';
-import type { Schematic, Selection } from '@/engine/schematic/schematic.types';
+import type { Schematic } from '@/engine/schematic/schematic.types';
 import { drawingPalette } from '@/lib/theme';
 
 import { useCamera } from '../hooks/useCamera';
+import { type DiagramSelection, useCameraFocus } from '../hooks/useCameraFocus';
 import {
   centreCamera,
-  clampCamera,
   getOpeningCamera,
   getVisibleRect,
   READABLE_SCALE,
@@ -26,25 +21,20 @@ import {
 } from '../utils/camera';
 import { createDiagramGesture } from '../utils/diagramGesture';
 import { DiagramLayer } from './DiagramLayer';
-import { DiagramShortcuts } from './DiagramShortcuts';
 import { OverviewLayer } from './OverviewLayer';
 import { ZoomControls } from './ZoomControls';
 
 /** How far the sharp layer extends beyond each edge of the viewport, in points. */
 const OVERSCAN = 96;
-/** A selection nearer than this to the viewport's edge is moved to the centre, in points. */
-const REVEAL_MARGIN = 40;
-
-export interface DiagramSelection extends Selection {
-  /** Where the builder tapped, in sheet units. Absent for a selection made outside the diagram. */
-  tapPoint?: Point;
-}
 
 interface DiagramCanvasProps {
   viewport: Size;
   schematic: Schematic;
   title: string;
   selection: DiagramSelection | null;
+  /** The camera moves to each new value. */
+  destination: Point | null;
+  isHidden: boolean;
   onSelect: (selection: DiagramSelection | null) => void;
 }
 
@@ -56,6 +46,8 @@ export function DiagramCanvas({
   schematic,
   title,
   selection,
+  destination,
+  isHidden,
   onSelect,
   viewport,
 }: DiagramCanvasProps): ReactElement {
@@ -71,24 +63,7 @@ export function DiagramCanvas({
     [schematic, title],
   );
 
-  const navigateTo = (sheetPoint: Point): void =>
-    controls.animateCamera(
-      centreCamera(sheetPoint, Math.max(committedCamera.scale, READABLE_SCALE), frame),
-    );
-
-  const revealSelection = useEffectEvent(() => {
-    const camera = controls.getCamera();
-    const clearRect = inflateRect(getVisibleRect(camera, viewport), -REVEAL_MARGIN / camera.scale);
-    const isTapInView =
-      selection?.tapPoint && measureDistanceToRect(selection.tapPoint, clearRect) === 0;
-    if (focalPoint && !isTapInView) {
-      navigateTo(focalPoint);
-    } else {
-      controls.animateCamera(clampCamera(camera, frame));
-    }
-  });
-  // The details panel resizes the viewport one layout pass after the selection changes.
-  useEffect(() => revealSelection(), [selection, viewport.width, viewport.height]);
+  useCameraFocus({ controls, frame, selection, focalPoint, destination });
 
   const gesture = createDiagramGesture(controls, frame, (tapPoint, radius) => {
     const target = findSelection(schematic, tapPoint, radius);
@@ -125,8 +100,7 @@ export function DiagramCanvas({
           </Animated.View>
         </View>
       </GestureDetector>
-      <ZoomControls onZoom={zoomAtCentre} />
-      {!selection && <DiagramShortcuts symbols={schematic.symbols} onNavigate={navigateTo} />}
+      {!isHidden && <ZoomControls onZoom={zoomAtCentre} />}
     </>
   );
 }

@@ -12,7 +12,7 @@ const SHORTCUTS: [label: string, kind: NodeKind][] = [
   ['Solar', 'pvIsolator'],
   ['Alternator', 'dcdcCharger'],
   ['230 V', 'consumerUnit'],
-  ['12 V loads', 'appliance'],
+  ['12 V', 'appliance'],
 ];
 
 interface DiagramShortcutsProps {
@@ -41,6 +41,10 @@ export function DiagramShortcuts({ symbols, onNavigate }: DiagramShortcutsProps)
 }
 
 const styles = StyleSheet.create({
-  scrollView: { position: 'absolute', right: 0, bottom: 0, left: 0 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  scrollView: {
+    marginHorizontal: -spacing.screen,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.xxs,
+  },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.screen },
 });

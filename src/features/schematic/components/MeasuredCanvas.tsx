@@ -24,6 +24,7 @@ export function MeasuredCanvas({ isHidden = false, children }: MeasuredCanvasPro
   return (
     <View
       testID="diagram-canvas"
+      aria-hidden={isHidden}
       style={[styles.canvas, isHidden && styles.hidden]}
       onLayout={updateViewport}
     >
@@ -34,5 +35,6 @@ export function MeasuredCanvas({ isHidden = false, children }: MeasuredCanvasPro
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden', backgroundColor: drawingPalette.paper },
-  hidden: { display: 'none' },
+  // `display: 'none'` would unmount the native view that the gestures are attached to.
+  hidden: { maxHeight: 0 },
 });

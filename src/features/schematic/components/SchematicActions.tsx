@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, spacing } from '@/lib/theme';
-import { BottomBar } from '@/shared/components/BottomBar';
 import { Button } from '@/shared/components/Button';
 
 import type { PdfExport } from '../hooks/usePdfExport';
@@ -16,23 +15,21 @@ export function SchematicActions({
   const navigation = useNavigation();
 
   return (
-    <BottomBar>
-      <View style={layout.wrap}>
-        <Button
-          label="Export PDF"
-          variant="secondary"
-          icon="document-outline"
-          loading={isExporting}
-          onPress={exportPdf}
-          style={styles.button}
-        />
-        <Button
-          label="Order the kit"
-          onPress={() => navigation.navigate('Checkout', { projectId, kitOnly: true })}
-          style={styles.button}
-        />
-      </View>
-    </BottomBar>
+    <View style={layout.wrap}>
+      <Button
+        label="Export PDF"
+        variant="secondary"
+        icon="document-outline"
+        loading={isExporting}
+        onPress={exportPdf}
+        style={styles.button}
+      />
+      <Button
+        label="Order the kit"
+        onPress={() => navigation.navigate('Checkout', { projectId, kitOnly: true })}
+        style={styles.button}
+      />
+    </View>
   );
 }
 

@@ -11,7 +11,7 @@ function renderShape(shape: Shape, index: number): ReactElement {
       return <Path key={index} {...shape.attributes} />;
     case 'text':
       return (
-        <Text key={index} fontFamily="System" {...shape.attributes}>
+        <Text key={index} {...shape.attributes}>
           {shape.text}
         </Text>
       );

@@ -4,20 +4,24 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Plan } from '@/engine/plan.types';
 import type { Project } from '@/engine/project/project.schema';
+import type { Point } from '@/engine/schematic/geometry';
 import { layoutSchematic } from '@/engine/schematic/layoutSchematic';
 import { spacing } from '@/lib/theme';
+import { BottomBar } from '@/shared/components/BottomBar';
 import { IconButton } from '@/shared/components/IconButton';
+import { PlanErrorBanner } from '@/shared/components/PlanErrorBanner';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 
+import type { DiagramSelection } from '../hooks/useCameraFocus';
 import { usePdfExport } from '../hooks/usePdfExport';
 import { CableDetails } from './CableDetails';
 import { CableTable } from './CableTable';
-import { DiagramCanvas, type DiagramSelection } from './DiagramCanvas';
+import { DiagramCanvas } from './DiagramCanvas';
+import { DiagramShortcuts } from './DiagramShortcuts';
 import { MeasuredCanvas } from './MeasuredCanvas';
 import { NodeDetails } from './NodeDetails';
-import { PlanErrorBanner } from './PlanErrorBanner';
 import { SchematicActions } from './SchematicActions';
 
 const TABS = [
@@ -40,6 +44,7 @@ export function UnlockedSchematic({
   const schematic = useMemo(() => layoutSchematic(plan), [plan]);
   const pdfExport = usePdfExport(project, plan);
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('diagram');
+  const [destination, setDestination] = useState<Point | null>(null);
   const [selection, setSelection] = useState<DiagramSelection | null>(
     initialCableId ? { kind: 'cable', id: initialCableId } : null,
   );
@@ -80,7 +85,14 @@ export function UnlockedSchematic({
         />
       );
     }
-    return <SchematicActions projectId={project.id} {...pdfExport} />;
+    return (
+      <BottomBar>
+        {tab === 'diagram' && (
+          <DiagramShortcuts symbols={schematic.symbols} onNavigate={setDestination} />
+        )}
+        <SchematicActions projectId={project.id} {...pdfExport} />
+      </BottomBar>
+    );
   };
   const shareButton = (
     <IconButton
@@ -107,6 +119,8 @@ export function UnlockedSchematic({
             schematic={schematic}
             title={project.name}
             viewport={viewport}
+            destination={destination}
+            isHidden={tab !== 'diagram'}
             selection={(cable ?? node) ? selection : null}
             onSelect={setSelection}
           />

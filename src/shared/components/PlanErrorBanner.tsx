@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '@/engine/format';
 import type { Plan } from '@/engine/plan.types';
-import { Banner } from '@/shared/components/Banner';
 
-/** A diagram looks finished even when its plan is unsafe, so the errors are stated above it. */
+import { Banner } from './Banner';
+
+/** A diagram or a guide looks complete even when its plan is unsafe, so this goes above it. */
 export function PlanErrorBanner({
   projectId,
   plan,
