@@ -10,11 +10,6 @@ export const GLOSSARY = {
     explanation:
       'Amp-hours measure how much a battery holds, and each 100 Ah gives you about 1,000 Wh to use.',
   },
-  acDc: {
-    question: 'Is mine 12 V or 230 V?',
-    explanation:
-      'Anything with a three-pin household plug is 230 V AC, and anything wired in or on a USB or car socket is 12 V DC.',
-  },
   hookup: {
     question: 'What is a hookup?',
     explanation: 'A hookup is the mains socket on a campsite pitch that you plug the van into.',

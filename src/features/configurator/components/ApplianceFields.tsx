@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import type { ApplianceKind } from '@/engine/project/appliance.schema';
 import { FormNumberField } from '@/shared/components/FormNumberField';
 import { FormTextField } from '@/shared/components/FormTextField';
-import { GlossaryTerm } from '@/shared/components/GlossaryTerm';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 
 import type { ApplianceFormInput, ApplianceFormOutput } from '../schemas/applianceForm.schema';
@@ -13,8 +11,8 @@ import { DurationField } from './DurationField';
 import { UsageOptions } from './UsageOptions';
 
 const KIND_OPTIONS = [
-  { value: 'DC', label: '12 V DC' },
-  { value: 'AC', label: '230 V AC' },
+  { value: 'DC', label: '12 V DC', caption: 'Wired in or USB' },
+  { value: 'AC', label: '230 V AC', caption: 'Three-pin plug' },
 ] as const;
 
 interface ApplianceFieldsProps extends Pick<
@@ -41,26 +39,28 @@ export function ApplianceFields({
   return (
     <>
       {isCustom && (
-        <FormTextField control={control} name="name" label="Name" placeholder="Such as Ice maker" />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Ice maker, projector, drill charger…"
+        />
       )}
       <FormNumberField
         control={control}
         name="watts"
         label="Power in watts"
         unit="W"
-        hint="On its label or charger. If not, multiply its volts by its amps."
+        hint="On its label, or its volts times its amps."
       />
       <DurationField control={control} />
       {isCustom && (
-        <View>
-          <SegmentedControl
-            label="Supply"
-            options={KIND_OPTIONS}
-            value={kind}
-            onChange={changeKind}
-          />
-          <GlossaryTerm term="acDc" />
-        </View>
+        <SegmentedControl
+          label="Supply"
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={changeKind}
+        />
       )}
       <UsageOptions control={control} />
       {kind === 'AC' && (
@@ -68,7 +68,7 @@ export function ApplianceFields({
           control={control}
           name="surgeFactor"
           label="Start-up surge (optional)"
-          unit="×"
+          unit="times"
           hint="Motors briefly draw a multiple of their watts. Leave it empty for kettles, heaters and chargers."
         />
       )}

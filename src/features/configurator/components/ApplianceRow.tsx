@@ -18,6 +18,9 @@ import { updateProject } from '@/stores/projectStore';
 
 import { ApplianceUsage } from './ApplianceUsage';
 
+/** Matches a trailing " (50 litres)", else the end of the name. */
+const QUALIFIER_OR_END = / \(.*\)$|$/;
+
 interface ApplianceRowProps extends SegmentPosition {
   projectId: string;
   appliance: Appliance;
@@ -38,6 +41,7 @@ export const ApplianceRow = memo(function ApplianceRow({
   const navigation = useNavigation();
   const { id: applianceId, name, enabled } = appliance;
   const ratings = formatRatings(appliance);
+  const qualifierIndex = name.search(QUALIFIER_OR_END);
 
   function saveChanges(changes: ApplianceChanges): void {
     updateProject(projectId, (project) => editAppliance(project, applianceId, changes));
@@ -54,7 +58,12 @@ export const ApplianceRow = memo(function ApplianceRow({
         >
           <IconTile icon={getApplianceIcon(applianceId)} tone={enabled ? 'accent' : 'neutral'} />
           <View style={layout.fill}>
-            <AppText variant="bodyStrong">{name}</AppText>
+            <AppText variant="bodyStrong">
+              {name.slice(0, qualifierIndex)}
+              <AppText variant="caption" color="muted">
+                {name.slice(qualifierIndex)}
+              </AppText>
+            </AppText>
             <View style={styles.details}>
               <AppText variant="caption" color="muted">
                 {ratings}

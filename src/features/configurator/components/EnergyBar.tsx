@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Energy } from '@/engine/energy/dailyEnergy';
 import { formatNumber } from '@/engine/format';
-import { colors, layout, radii, shadows, spacing, type TextColor } from '@/lib/theme';
+import { colors, layout, radii, shadows, sizes, spacing, type TextColor } from '@/lib/theme';
 import { AnimatedNumber } from '@/shared/components/AnimatedNumber';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
@@ -30,6 +30,7 @@ function LiveFigure({ value, unit, caption, color }: LiveFigureProps): ReactElem
       accessible
       role="status"
       aria-live="polite"
+      style={styles.column}
       aria-label={`${formatNumber(value)} ${unit} ${caption}`}
     >
       <View style={styles.figure}>
@@ -47,6 +48,7 @@ function LiveFigure({ value, unit, caption, color }: LiveFigureProps): ReactElem
 
 export function EnergyBar({ energy, batteryAh, onOpenResults }: EnergyBarProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < sizes.regularWidth;
 
   return (
     <View style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.md) }]}>
@@ -57,7 +59,7 @@ export function EnergyBar({ energy, batteryAh, onOpenResults }: EnergyBarProps):
         <Button
           label="Results"
           size="compact"
-          trailingIcon="arrow-forward"
+          trailingIcon={isNarrow ? undefined : 'arrow-forward'}
           onPress={onOpenResults}
           style={styles.button}
         />
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   summary: { ...layout.rowBetween, rowGap: spacing.sm },
+  column: { flexGrow: 2 },
   figure: { flexDirection: 'row', alignItems: 'baseline' },
-  button: { boxShadow: 'none' },
+  button: { flexGrow: 1, boxShadow: 'none' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import type { PartAlternative } from '@/engine/alternatives/listAlternatives';
 import { formatPence } from '@/engine/format';
@@ -44,15 +44,16 @@ export function AlternativeCard({
       selected={isSelected}
       onPress={onPress}
     >
-      <View style={layout.wrap}>
+      {/* Extends the radio's touch area over the badges. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={layout.wrap}>
         {isCurrent ? (
           <Badge tone="info" label="In your plan" />
         ) : (
           <PriceBadge differencePence={priceDifferencePence} />
         )}
-        {isRecommended && <Badge icon="star" label="Recommended" />}
+        {isRecommended && <Badge tone="success" icon="star" label="Recommended" />}
         <StockBadge stock={item.stock} qty={qty} />
-      </View>
+      </Pressable>
       {isSelected &&
         diagnostics.map(({ severity, message }) => (
           <Banner key={message} tone={severity} message={message} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { Diagnostic } from '@/engine/diagnostic.types';
 import type { Project } from '@/engine/project/project.schema';
 import { layout } from '@/lib/theme';
 import { ProjectSyncNotice } from '@/shared/components/ProjectSyncNotice';
@@ -12,6 +13,16 @@ import { DiagnosticBanner } from './DiagnosticBanner';
 import { PassedChecks } from './PassedChecks';
 import { PlanTotals } from './PlanTotals';
 
+/** One inadequate part can cause several diagnostics, which need only one button. */
+function omitRepeatedFix(
+  diagnostic: Diagnostic,
+  index: number,
+  diagnostics: Diagnostic[],
+): Diagnostic {
+  const firstIndex = diagnostics.findIndex(({ fix }) => fix?.label === diagnostic.fix?.label);
+  return firstIndex === index ? diagnostic : { ...diagnostic, fix: undefined };
+}
+
 export function PlanOverview({ project }: { project: Project }): ReactElement {
   const plan = usePlan(project);
   const { totalPence } = useCart(project);
@@ -22,7 +33,7 @@ export function PlanOverview({ project }: { project: Project }): ReactElement {
       <StorageNotices />
       <ProjectSyncNotice projectId={project.id} />
       {!hasError && <PassedChecks plan={plan} />}
-      {plan.diagnostics.map((diagnostic) => (
+      {plan.diagnostics.map(omitRepeatedFix).map((diagnostic) => (
         <DiagnosticBanner
           key={`${diagnostic.runId}:${diagnostic.message}`}
           project={project}

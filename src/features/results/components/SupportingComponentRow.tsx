@@ -43,6 +43,6 @@ export function SupportingComponentRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  texts: { flex: 1, gap: spacing.xs },
+  texts: { flex: 1, gap: spacing.xs + spacing.xxs },
   chevron: { paddingTop: spacing.xxs },
 });

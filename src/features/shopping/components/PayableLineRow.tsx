@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatPence } from '@/engine/format';
 import type { CartLine } from '@/engine/pricing/cart.types';
@@ -13,7 +13,8 @@ import { formatUnitPrice } from '../utils/cartText';
 import { LineBadges } from './LineBadges';
 import { QuantityStepper } from './QuantityStepper';
 
-const MIN_TEXT_WIDTH = 112;
+/** With less width than this left for text, the price and the stepper wrap below it. */
+const MIN_TEXT_WIDTH = 96;
 
 export function PayableLineRow({
   projectId,
@@ -23,41 +24,41 @@ export function PayableLineRow({
   line: CartLine;
 }): ReactElement {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const textStyle = [styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
   const { sku, item, totalPence, discountPence } = line;
 
   return (
     <View role="group" aria-label={item.name} style={styles.row}>
-      <ProductImage item={item} />
+      <ProductImage item={item} size={width < sizes.regularWidth ? sizes.touchTarget : undefined} />
       <View style={layout.fill}>
         <PressableScale
           role="button"
           accessibilityHint="Shows bulk prices and lets you type a quantity"
           onPress={() => navigation.navigate('CartLine', { projectId, sku })}
-          style={styles.summary}
+          style={[styles.columns, styles.summary]}
         >
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong">{item.name}</AppText>
+          <AppText variant="bodyStrong" style={textStyle}>
+            {item.name}
+          </AppText>
+          <AppText variant="bodyStrong" tabular>
+            {formatPence(totalPence)}
+          </AppText>
+        </PressableScale>
+        <View style={styles.columns}>
+          <View style={[textStyle, styles.pricing]}>
             <AppText variant="caption" color="muted">
               {formatUnitPrice(item)}
             </AppText>
+            <LineBadges line={line} />
           </View>
-          <View style={styles.trailing}>
-            <AppText variant="bodyStrong" tabular>
-              {formatPence(totalPence)}
-            </AppText>
+          <View style={styles.quantity}>
+            <QuantityStepper projectId={projectId} line={line} />
             {discountPence > 0 && (
-              <AppText variant="captionStrong" color="success" tabular>
+              <AppText variant="small" color="success">
                 {formatPence(discountPence)} off
               </AppText>
             )}
-          </View>
-        </PressableScale>
-        <View style={styles.controls}>
-          <View style={styles.texts}>
-            <LineBadges line={line} />
-          </View>
-          <View style={styles.trailing}>
-            <QuantityStepper projectId={projectId} line={line} />
           </View>
         </View>
       </View>
@@ -72,13 +73,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs + spacing.xxs,
   },
-  summary: {
-    ...layout.rowBetween,
-    alignItems: 'flex-start',
-    columnGap: spacing.sm,
-    minHeight: sizes.touchTarget,
-  },
-  controls: { ...layout.rowBetween, columnGap: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
-  trailing: { alignItems: 'flex-end', marginLeft: 'auto' },
+  columns: { ...layout.rowBetween, alignItems: 'flex-start', columnGap: spacing.sm },
+  // Padding and negative margin enlarge the touch target without moving the text.
+  summary: { paddingVertical: spacing.md, marginVertical: -spacing.md },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  pricing: { gap: spacing.xs, paddingVertical: spacing.xs, pointerEvents: 'none' },
+  quantity: { alignItems: 'center' },
 });

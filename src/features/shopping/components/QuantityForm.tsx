@@ -2,16 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { formatPence } from '@/engine/format';
 import type { CartLine } from '@/engine/pricing/cart.types';
 import { priceLine } from '@/engine/pricing/linePrice';
-import { layout } from '@/lib/theme';
-import { Banner } from '@/shared/components/Banner';
 import { BottomBar } from '@/shared/components/BottomBar';
 import { Button } from '@/shared/components/Button';
-import { Chip } from '@/shared/components/Chip';
 import { DiscardChangesSheet } from '@/shared/components/DiscardChangesSheet';
 import { FormNumberField } from '@/shared/components/FormNumberField';
 import { IconButton } from '@/shared/components/IconButton';
@@ -23,7 +19,8 @@ import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 
 import { quantityFormSchema } from '../schemas/quantityForm.schema';
 import { removeLine, setLineQuantity } from '../utils/cartActions';
-import { describeProtection, formatBulkTier, formatUnitPrice } from '../utils/cartText';
+import { formatUnitPrice } from '../utils/cartText';
+import { BulkPrices } from './BulkPrices';
 
 export function QuantityForm({
   projectId,
@@ -40,7 +37,6 @@ export function QuantityForm({
   });
   const guard = useDiscardGuard(useFormState({ control }).isDirty);
   const typedQty = quantityFormSchema.safeParse(useWatch({ control })).data?.qty;
-  const protection = describeProtection(line);
 
   function saveQuantity({ qty }: { qty: number }): void {
     if (qty === 0) removeLine(projectId, line);
@@ -84,19 +80,12 @@ export function QuantityForm({
         selectTextOnFocus
         onSubmitEditing={handleSubmit(saveQuantity)}
       />
-      <View style={layout.wrap}>
-        {item.bulkTiers.map((tier) => (
-          <Chip
-            key={tier.minQty}
-            icon="pricetag-outline"
-            label={formatBulkTier(tier)}
-            onPress={() =>
-              setValue('qty', String(tier.minQty), { shouldDirty: true, shouldValidate: true })
-            }
-          />
-        ))}
-      </View>
-      {protection && <Banner tone="info" icon="shield-checkmark" message={protection} />}
+      <BulkPrices
+        item={item}
+        onSelectQty={(qty) =>
+          setValue('qty', String(qty), { shouldDirty: true, shouldValidate: true })
+        }
+      />
       <DiscardChangesSheet guard={guard} />
     </Screen>
   );

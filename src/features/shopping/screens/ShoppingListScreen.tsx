@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatCount } from '@/engine/format';
 import type { Project } from '@/engine/project/project.schema';
 import { layout, spacing } from '@/lib/theme';
 import { Banner } from '@/shared/components/Banner';
+import { PlanErrorBanner } from '@/shared/components/PlanErrorBanner';
 import { PriceBreakdown } from '@/shared/components/PriceBreakdown';
 import { ProjectSyncNotice } from '@/shared/components/ProjectSyncNotice';
 import { Screen } from '@/shared/components/Screen';
@@ -25,13 +24,10 @@ import { formatSharedCart } from '../utils/cartText';
 const MIN_HEIGHT_FOR_FIXED_BREAKDOWN = 640;
 
 export function ShoppingListScreen({ project }: { project: Project }): ReactElement {
-  const navigation = useNavigation();
   const { height, fontScale } = useWindowDimensions();
   const projectId = project.id;
   const cart = useCart(project);
-  const errorCount = usePlan(project).diagnostics.filter(
-    ({ severity }) => severity === 'error',
-  ).length;
+  const plan = usePlan(project);
   const hasLines = cart.lines.length > 0;
   const isBreakdownFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_BREAKDOWN;
   const breakdown = <PriceBreakdown discountPence={cart.discountPence} vatPence={cart.vatPence} />;
@@ -40,17 +36,11 @@ export function ShoppingListScreen({ project }: { project: Project }): ReactElem
     <View style={styles.header}>
       <StorageNotices />
       <ProjectSyncNotice projectId={projectId} />
-      {errorCount > 0 && (
-        <Banner
-          tone="error"
-          message={`Your plan has ${formatCount(errorCount, 'problem')} to fix before you buy`}
-          onPress={() => navigation.navigate('Results', { projectId }, { pop: true })}
-        />
-      )}
+      <PlanErrorBanner projectId={projectId} plan={plan} />
       {hasLines ? (
         <CartActions projectId={projectId} isEdited={cart.isEdited} />
       ) : (
-        <EmptyCart projectId={projectId} cart={cart} />
+        <EmptyCart project={project} cart={cart} />
       )}
     </View>
   );

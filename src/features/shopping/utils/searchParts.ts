@@ -4,7 +4,12 @@ import { type Department, DEPARTMENTS, DEPARTMENTS_BY_CATEGORY } from './departm
 
 const TOKEN = /[a-z]+|\d+(\.\d+)?/g;
 const CAMEL_CASE_BOUNDARY = /([a-z])([A-Z])/g;
-const PLURAL_SUFFIX = /(?<=[a-z]{3})(ies|s)$/;
+const UNIT_SYMBOLS = new Map([
+  ['amp', 'a'],
+  ['volt', 'v'],
+  ['watt', 'w'],
+]);
+const PLURAL_SUFFIX = /([a-z]{3})(ies|s)$/;
 
 export type DepartmentFilter = Department | 'All';
 
@@ -27,9 +32,9 @@ function listItemTokens({
 /** A number matches whole, so that "30" does not find a 300 A fuse. */
 function matchesToken(itemToken: string, queryToken: string): boolean {
   const isNumber = !Number.isNaN(Number(queryToken));
-  return isNumber
-    ? itemToken === queryToken
-    : itemToken.includes(queryToken.replace(PLURAL_SUFFIX, ''));
+  if (isNumber) return itemToken === queryToken;
+  const stem = queryToken.replace(PLURAL_SUFFIX, '$1');
+  return itemToken.includes(stem) || itemToken === UNIT_SYMBOLS.get(stem);
 }
 
 function matchesQuery(item: CatalogueItem, query: string): boolean {

@@ -1,0 +1,51 @@
+import { buildKettle } from '@/engine/testing/buildProject';
+
+import { captureScreen } from '../support/captureScreen';
+import {
+  enterOwnedBattery,
+  getBatteryCard,
+  getButton,
+  openProjectScreen,
+  scrollToElement,
+} from '../support/planning';
+import { test } from '../support/test';
+
+test('results', async ({ page }) => {
+  await openProjectScreen(page, 'system', { usage: 'offgrid' });
+  await captureScreen(page, 'results');
+  await scrollToElement(page, page.getByRole('heading', { name: 'Ways to save' }));
+  await captureScreen(page, 'results-savings');
+  await scrollToElement(page, page.getByRole('heading', { name: 'Fuses, busbars and isolators' }));
+  await captureScreen(page, 'results-supporting');
+});
+
+test('results sheets', async ({ page }) => {
+  await openProjectScreen(page, 'system', { usage: 'offgrid' });
+  await getButton(page, /all match up/).click();
+  await captureScreen(page, 'results-checks');
+  await getButton(page, 'Close').click();
+  await getBatteryCard(page).click();
+  await captureScreen(page, 'results-detail');
+  await getButton(page, 'Choose another').click();
+  await captureScreen(page, 'choose-part');
+});
+
+test('results with warnings', async ({ page }) => {
+  await openProjectScreen(page, 'system', {
+    usage: 'fulltime',
+    climate: 'winter',
+    cooking: 'induction',
+  });
+  await captureScreen(page, 'results-warnings');
+});
+
+test('owned part and its error', async ({ page }) => {
+  await openProjectScreen(page, 'system', { appliances: [buildKettle()] });
+  await getBatteryCard(page).click();
+  await getButton(page, 'I already have this').click();
+  await captureScreen(page, 'owned-part');
+  await enterOwnedBattery(page, 100, 100);
+  await captureScreen(page, 'owned-part-other-brand');
+  await getButton(page, 'Plan around it').click();
+  await captureScreen(page, 'results-error');
+});
