@@ -9,9 +9,9 @@ from types import FrameType
 
 import click
 import uvicorn
-from celery import Celery
 
 from dev.app import create_dev_app
+from dev.broker import prepare_database_broker
 from dev.databases import create_database_if_missing, create_temporary_database, get_database_url
 from dev.processes import SERVER_DIRECTORY, SHUTDOWN_TIMEOUT_SECONDS, run_python_module
 from dev.settings import STAFF_EMAIL, DevSettings
@@ -40,7 +40,6 @@ def main(*, temporary_database: bool) -> None:
         configure_logging(settings.log_level)
         migrate_database(settings.database_url)
         _seed_database(settings.database_url)
-        _reset_broker_queue(settings.broker_url)
 
         schedule_path = settings.data_directory / "celerybeat-schedule"
         stack.enter_context(run_python_module(*CELERY_COMMAND, "worker", "--pool=solo"))
@@ -65,9 +64,10 @@ def _prepare_environment(stack: ExitStack, *, is_temporary: bool) -> DevSettings
         database_url = get_database_url()
         create_database_if_missing(database_url)
         data_directory = f"{SERVER_DIRECTORY}/.data/{parse_database_url(database_url).database}"
-    broker_url = f"sqla+{parse_database_url(database_url).render_as_string(hide_password=False)}"
     os.environ.update(
-        DATABASE_URL=database_url, BROKER_URL=broker_url, DATA_DIRECTORY=data_directory
+        DATABASE_URL=database_url,
+        BROKER_URL=prepare_database_broker(database_url),
+        DATA_DIRECTORY=data_directory,
     )
     settings = load_settings(DevSettings)
     settings.data_directory.mkdir(parents=True, exist_ok=True)
@@ -78,12 +78,6 @@ def _seed_database(database_url: str) -> None:
     with open_transaction(database_url) as session:
         get_or_create_user(session, STAFF_EMAIL).is_staff = True
         seed_catalogue(session)
-
-
-def _reset_broker_queue(broker_url: str) -> None:
-    """Also creates the broker's tables, which the worker and scheduler would race to create."""
-    with Celery(broker=broker_url, set_as_current=False) as celery:
-        celery.control.purge()
 
 
 def _serve_api(settings: DevSettings) -> None:

@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -24,6 +25,10 @@ from vanloom.projects import endpoints as projects
 from vanloom.settings import Settings
 from vanloom.storage.file_storage import FileStorage
 from vanloom.task_queue import TaskQueue, submit_tasks_on_commit
+
+# One uploaded plan allocates over 1,000 objects. At Python 3.11's default threshold of 700,
+# garbage collection takes a third of a save's CPU time.
+GC_ALLOCATION_THRESHOLD = 100_000
 
 ROUTERS = (
     health.router,
@@ -84,6 +89,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
 @asynccontextmanager
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     async with asyncio.TaskGroup() as tasks:
         listener = tasks.create_task(app.state.broadcaster.run_forever())
         yield

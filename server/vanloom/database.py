@@ -10,7 +10,15 @@ from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, exc
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
-CONNECT_TIMEOUT_SECONDS = 3
+# Without these, a connection to a host that has vanished blocks for many minutes.
+# libpq takes `tcp_user_timeout` in milliseconds and the other durations in seconds.
+LIBPQ_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 3,
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "tcp_user_timeout": 10_000,
+    "options": "-c timezone=UTC",
+}
 POOL_TIMEOUT_SECONDS = 8
 OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
@@ -52,7 +60,7 @@ def create_database_engine(database_url: str | URL, pool_size: int = 1) -> Engin
         hide_parameters=True,
         json_serializer=to_json,
         json_deserializer=from_json,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=LIBPQ_PARAMETERS,
     )
 
 

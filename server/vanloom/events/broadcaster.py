@@ -8,13 +8,11 @@ import psycopg
 import structlog
 from sqlalchemy import make_url
 
-from vanloom.database import CONNECT_TIMEOUT_SECONDS
+from vanloom.database import LIBPQ_PARAMETERS
 from vanloom.events.publisher import CHANNEL
 from vanloom.events.schemas import Event, Notification, ReadyEvent
 
 RECONNECT_DELAY_SECONDS = 0.5
-# The listener never writes, so only TCP keepalive detects a dead peer.
-KEEPALIVE_SECONDS = 10
 
 logger = structlog.get_logger()
 
@@ -51,11 +49,7 @@ class EventBroadcaster:
 
     async def _relay_notifications(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self._connection_string,
-            autocommit=True,
-            connect_timeout=CONNECT_TIMEOUT_SECONDS,
-            keepalives_idle=KEEPALIVE_SECONDS,
-            keepalives_interval=KEEPALIVE_SECONDS,
+            self._connection_string, autocommit=True, **LIBPQ_PARAMETERS
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             self._is_listening = True

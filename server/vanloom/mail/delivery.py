@@ -15,6 +15,8 @@ from vanloom.settings import Settings
 
 SENDER_NAME = "Vanloom"
 RETRY_DELAYS_SECONDS = (5, 15, 30, 60, 120, 300)
+# Frees the worker for other tasks while a mail server is timing out. The next run continues.
+MAX_RUN_DURATION = timedelta(seconds=30)
 
 logger = structlog.get_logger()
 
@@ -28,11 +30,11 @@ def send_pending_emails(database: Database, settings: Settings, mailer: Mailer) 
     next_due_email = (
         select(OutboxEmail)
         .where(OutboxEmail.next_attempt_at <= start_time)
-        .order_by(OutboxEmail.id)
+        .order_by(OutboxEmail.attempt_count, OutboxEmail.id)
         .limit(1)
         .with_for_update(skip_locked=True)
     )
-    while True:
+    while get_utc_now() - start_time < MAX_RUN_DURATION:
         with database.begin() as session:
             email = session.scalar(next_due_email)
             if email is None:

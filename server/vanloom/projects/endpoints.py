@@ -2,6 +2,7 @@ from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Query
+from fastapi.concurrency import run_in_threadpool
 
 from vanloom.auth.dependencies import CurrentUserDep, TokenClaimsDep
 from vanloom.auth.errors import UnauthorizedError
@@ -51,15 +52,15 @@ def get_project(
         ProjectLimitError,
     ),
 )
-def save_project(
+async def save_project(
     project_id: Identifier, body: ProjectRequest, claims: TokenClaimsDep, database: DatabaseDep
 ) -> ProjectResponse:
     """Create the project, or replace it if the stored version equals `baseVersion`."""
     if body.id not in (None, project_id):
         message = f"must equal the id in the path ({project_id}), got {body.id}"
         raise ValidationFailedError(FieldError(field="id", message=message))
-    with database.begin() as session:
-        return store_project(session, claims.user_id, project_id, body)
+    # A synchronous handler would take a second thread switch to validate its response.
+    return await run_in_threadpool(store_project, database, claims.user_id, project_id, body)
 
 
 @router.delete(

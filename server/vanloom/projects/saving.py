@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from vanloom.accounts.models import User
 from vanloom.auth.errors import UnauthorizedError
+from vanloom.database import Database
 from vanloom.events.publisher import CHANNEL, encode_notification, publish_event
 from vanloom.projects.errors import ProjectLimitError
 from vanloom.projects.models import Project
@@ -39,17 +40,18 @@ _UPDATE_PROJECT = (
 
 
 def store_project(
-    session: Session, user_id: str, project_id: str, request: ProjectRequest
+    database: Database, user_id: str, project_id: str, request: ProjectRequest
 ) -> ProjectResponse:
-    return (
-        _update_project(session, user_id, project_id, request)
-        or _insert_project(session, user_id, project_id, request)
-        or _acknowledge_retry_or_raise(session, user_id, project_id, request.mutation_id)
-    )
+    if project := _update_project(database, user_id, project_id, request):
+        return project
+    with database.begin() as session:
+        if project := _insert_project(session, user_id, project_id, request):
+            return project
+        return _acknowledge_retry_or_raise(session, user_id, project_id, request.mutation_id)
 
 
 def _update_project(
-    session: Session, user_id: str, project_id: str, request: ProjectRequest
+    database: Database, user_id: str, project_id: str, request: ProjectRequest
 ) -> ProjectResponse | None:
     base_version = request.base_version
     parameters = {
@@ -60,7 +62,10 @@ def _update_project(
         "notification": encode_notification(user_id, "project", project_id),
         **_build_column_values(request),
     }
-    row = session.connection().execute(_UPDATE_PROJECT, parameters).first()
+    with database() as session:
+        # One statement is atomic by itself, so BEGIN and COMMIT would only add round trips.
+        connection = session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        row = connection.execute(_UPDATE_PROJECT, parameters).first()
     return build_project_response(row) if row else None
 
 
@@ -92,7 +97,7 @@ def _acknowledge_retry_or_raise(
 
 
 def _build_column_values(request: ProjectRequest) -> dict[str, Any]:
-    """The engine's JSON serialiser encodes the Pydantic models, with camelCase keys."""
+    """The database engine's `json_serializer` encodes the Pydantic models, with camelCase keys."""
     return {
         "version": request.version,
         "mutation_id": request.mutation_id,
