@@ -2,6 +2,8 @@ import { completeStepsBefore } from '@/engine/fitting/testing/completeSteps';
 import { buildProject } from '@/engine/testing/buildProject';
 
 import { openFittingGuide } from './support/fitting';
+import { createPaidOrder } from './support/orders';
+import { openBuildsAs, openSyncedProject } from './support/sync';
 import { expect, test } from './support/test';
 
 const project = buildProject({ schematicUnlocked: true });
@@ -30,4 +32,22 @@ test('a cable step opens its cable in the diagram offline, and is still open on 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect(page.getByText('Red · 4 mm² · 4.0 m')).toBeVisible();
+});
+
+test('a paid order unlocks the guide, and a tick reaches a second device', async ({
+  page,
+  secondPage,
+}) => {
+  const {
+    account,
+    project: { id },
+  } = await openSyncedProject(page);
+  await createPaidOrder(page, account, { projectId: id, kitOption: 'raw' });
+  await page.goto(`/builds/${id}/fitting-guide`);
+  await page.getByRole('checkbox', { name: 'Gather your tools' }).click();
+
+  await openBuildsAs(secondPage, account);
+  await secondPage.goto(`/builds/${id}/fitting-guide`);
+
+  await expect(secondPage.getByRole('checkbox', { name: 'Gather your tools' })).toBeChecked();
 });

@@ -15,7 +15,7 @@ export interface CableLoad {
   derating: number;
 }
 
-export interface Conductors {
+interface Conductors {
   gaugeMm2: number;
   conductorCount: number;
 }

@@ -71,8 +71,8 @@ export function connectBatteries(
   const commonPoint = addBusbars(draft, {
     kind: 'bankBusbar',
     poles: {
-      positive: { id: 'bankPositive', name: 'Battery + busbar', branchCount },
-      negative: { id: 'bankNegative', name: 'Battery − busbar', branchCount },
+      positive: { id: 'bankPositive', name: 'Positive battery bar', branchCount },
+      negative: { id: 'bankNegative', name: 'Negative battery bar', branchCount },
     },
     megaFuseCount: 0,
     mainFuseA,
@@ -81,7 +81,7 @@ export function connectBatteries(
   // One run for all batteries keeps their cables equal in length.
   const run = addRun(draft, {
     id: 'batteryLinks',
-    name: 'Furthest battery to battery busbars',
+    name: 'Furthest battery to battery bars',
     circuitId: 'battery',
     span: 'link',
   });

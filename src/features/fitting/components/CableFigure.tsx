@@ -69,8 +69,8 @@ const styles = StyleSheet.create({
   // The overlap hides the seam at fractional pixel positions.
   insulation: { flex: 1, height: 10, marginHorizontal: -1 },
   mirrored: { transform: [{ scaleX: -1 }] },
-  ends: { flexDirection: 'row', gap: spacing.lg },
-  end: { flex: 1, gap: spacing.xs },
+  ends: { flexDirection: 'row', gap: spacing.sm },
+  end: { flexGrow: 1, flexShrink: 1, minWidth: '40%', gap: spacing.xs },
   rightEnd: { alignItems: 'flex-end' },
   name: { maxWidth: '100%' },
 });

@@ -98,6 +98,19 @@ describe('the unlocked fitting guide', () => {
     expect(screen.getByText(/changed since you ticked it/)).toBeOnTheScreen();
   });
 
+  it('does not let a red run be marked done', async () => {
+    const project = {
+      ...unlockedProject,
+      appliances: [buildAppliance({ watts: 1100 })],
+      measuredLengthsM: { 'appliance:custom-1': 20 },
+    };
+    await renderGuide(completeStepsBefore(project, 'cable:appliance:custom-1:positive'));
+
+    pressButton(/^Continue/);
+
+    expect(screen.getByRole('button', { name: 'Mark done' })).toBeDisabled();
+  });
+
   it('shows the settings for the project’s battery bank', async () => {
     await renderGuide();
 
