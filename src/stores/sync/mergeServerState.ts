@@ -30,10 +30,10 @@ function mergeServerCopy(
   return resolveConflict(record, serverCopy, createCopyOptions());
 }
 
-/** Returns the changes that a download causes, by project id. Absence never implies a delete. */
+/** Returns the changes that a download causes, by project id. */
 export function mergeServerState(
   records: RecordMap,
-  { serverCopies, deletedIds }: ServerState,
+  { serverCopies, deletedIds, knownIds }: ServerState,
   options: MergeOptions,
 ): [string, RecordChange][] {
   const changes: [string, RecordChange][] = [];
@@ -48,6 +48,13 @@ export function mergeServerState(
     const record = records.get(projectId);
     if (record) {
       changes.push([projectId, resolveTombstone(record, options.createCopyOptions())]);
+    }
+  }
+  // A server restored from a backup lacks recent projects, so absence causes an upload.
+  for (const [projectId, record] of records) {
+    const isSynced = record.ownerId === options.ownerId && !needsUpload(record);
+    if (isSynced && knownIds && !knownIds.has(projectId)) {
+      changes.push([projectId, { record: { ...record, baseVersion: 0 } }]);
     }
   }
   return changes;

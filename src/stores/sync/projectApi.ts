@@ -3,6 +3,8 @@ import type { PendingWrite, Rejection, Revision } from '../records/projectRecord
 export interface ServerState {
   serverCopies: Revision[];
   deletedIds: string[];
+  /** Only in a full list: every id that the server has, including deleted and unreadable ones. */
+  knownIds?: ReadonlySet<string>;
 }
 
 export type WriteResult =

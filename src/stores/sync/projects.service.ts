@@ -85,7 +85,9 @@ export function createProjectApi(
   return {
     async listProjects(): Promise<ServerState> {
       const { data } = await httpClient.get<ProjectListResponse>('/projects', { headers });
-      return { serverCopies: parseReadableCopies(data.items), deletedIds: data.deletedIds };
+      const { items, deletedIds } = data;
+      const knownIds = new Set([...items.map(({ id }) => id), ...deletedIds]);
+      return { serverCopies: parseReadableCopies(items), deletedIds, knownIds };
     },
 
     async getProject(projectId): Promise<ServerState> {

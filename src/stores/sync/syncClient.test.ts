@@ -173,12 +173,13 @@ describe('downloading', () => {
     expect(phone.getRecord('van').project.name).toBe('Phone');
   });
 
-  it('keeps a project that is absent without a tombstone', async () => {
+  it('uploads a project again when it is absent without a tombstone', async () => {
     server.revisions.clear();
 
     await phone.syncRecords();
+    await phone.syncRecords();
 
-    expect(phone.projects).toHaveLength(1);
+    expect(listServerNames()).toEqual(['Van']);
   });
 
   it('discards a response that arrives after sign-out', async () => {

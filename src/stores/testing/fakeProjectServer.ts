@@ -24,7 +24,11 @@ export class FakeProjectServer implements ProjectApi {
   }
 
   async listProjects(): Promise<ServerState> {
-    return { serverCopies: [...this.revisions.values()], deletedIds: [...this.deletedIds] };
+    return {
+      serverCopies: [...this.revisions.values()],
+      deletedIds: [...this.deletedIds],
+      knownIds: new Set([...this.revisions.keys(), ...this.deletedIds]),
+    };
   }
 
   async getProject(projectId: string): Promise<ServerState> {
