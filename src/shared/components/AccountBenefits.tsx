@@ -12,7 +12,7 @@ export function AccountBenefits(): ReactElement {
         <ListRow
           icon="cloud-done-outline"
           title="Back up your builds"
-          subtitle="Any on this phone come with you"
+          subtitle="Including the ones on this phone"
         />
         <ListRow
           icon="sync-outline"

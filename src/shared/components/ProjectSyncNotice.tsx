@@ -31,7 +31,7 @@ function selectNoticeState(records: ProjectRecord[], projectId: string): NoticeS
 function describeRejection({ code, message }: Rejection): string {
   return code === 'project_limit_reached'
     ? PROJECT_LIMIT_MESSAGE
-    : `We couldn’t accept it for this reason: ${message}`;
+    : `Something in this build couldn’t be saved to your account. Check what you changed last. Details: ${message}`;
 }
 
 /** Explains a conflict or a rejected upload. Renders nothing when the project has neither. */
@@ -53,7 +53,7 @@ export function ProjectSyncNotice({ projectId }: { projectId: string }): ReactEl
         <Banner
           tone="warning"
           icon="cloud-offline"
-          title="This build is only on this phone"
+          title="These changes are only on this phone"
           message={describeRejection(rejection)}
           action={{ label: 'Try again', onPress: upload.mutate }}
         />

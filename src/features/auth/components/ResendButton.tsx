@@ -5,6 +5,7 @@ import { Button } from '@/shared/components/Button';
 
 interface ResendButtonProps {
   delaySeconds: number;
+  isPrimary: boolean;
   isSending: boolean;
   onPress: () => void;
 }
@@ -16,6 +17,7 @@ function formatCountdown(totalSeconds: number): string {
 
 export function ResendButton({
   delaySeconds,
+  isPrimary,
   isSending,
   onPress,
 }: ResendButtonProps): ReactElement {
@@ -23,7 +25,7 @@ export function ResendButton({
   return (
     <Button
       label={isWaiting ? `Send a new code in ${formatCountdown(delaySeconds)}` : 'Send a new code'}
-      variant="secondary"
+      variant={isPrimary ? 'primary' : 'secondary'}
       icon={isWaiting ? 'time-outline' : 'refresh'}
       disabled={isWaiting}
       loading={isSending}

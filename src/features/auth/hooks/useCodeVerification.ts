@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useServices } from '@/platform/ServicesContext';
-import { showToast } from '@/shared/utils/toast';
 import { signIn } from '@/stores/sessionActions';
 
 import { requestCode, verifyCode } from '../services/auth.service';
@@ -18,6 +17,7 @@ interface CodeVerification {
   failure: AuthFailure | null;
   isVerifying: boolean;
   isResending: boolean;
+  hasResent: boolean;
   resendDelaySeconds: number;
   /** Submits as soon as the code is complete. */
   changeCode: (code: string) => void;
@@ -60,7 +60,6 @@ export function useCodeVerification(email: string): CodeVerification {
     onSuccess: () => {
       setCode('');
       startCountdown(RESEND_DELAY_SECONDS);
-      showToast({ message: 'We’ve sent a new code' });
     },
   });
 
@@ -81,6 +80,7 @@ export function useCodeVerification(email: string): CodeVerification {
     failure: hasWaitEnded ? null : failure,
     isVerifying: verification.isPending,
     isResending: resend.isPending,
+    hasResent: resend.isSuccess,
     resendDelaySeconds: remainingSeconds,
     changeCode,
     submitCode: () => verification.mutate(code),

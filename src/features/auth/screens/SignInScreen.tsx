@@ -14,8 +14,9 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title="Sign in" variant="modal" />}>
-      <AuthHeading icon="key-outline" title="No password">
-        We’ll email you a six-digit code. New to Vanloom? The same code creates your account.
+      <AuthHeading icon="key-outline" title="Your email">
+        We’ll send you a six-digit code, so there’s no password to remember. New to Vanloom? The
+        same code creates your account.
       </AuthHeading>
       <EmailForm initialEmail={previousEmail} autoFocus />
       <GuestButton variant="text" />

@@ -17,11 +17,14 @@ import { CODE_LENGTH } from '../utils/extractCode';
 export function VerifyCodeScreen({ email }: { email: string }): ReactElement {
   const verification = useCodeVerification(email);
   const { code, failure, isVerifying } = verification;
+  const isComplete = code.length === CODE_LENGTH;
+  const isAwaitingCode = !isComplete && !failure;
 
   return (
     <Screen header={<ScreenHeader title="Sign in" />}>
       <AuthHeading icon="mail-unread-outline" title="Check your email">
-        Enter the six-digit code we sent to <AppText variant="bodyStrong">{email}</AppText>
+        Enter the six-digit code we sent to{'\n'}
+        <AppText variant="bodyStrong">{email}</AppText>
       </AuthHeading>
       <CodeField
         code={code}
@@ -30,20 +33,24 @@ export function VerifyCodeScreen({ email }: { email: string }): ReactElement {
         onChange={verification.changeCode}
       />
       {failure && <AuthFailureBanner failure={failure} />}
-      {code.length === CODE_LENGTH && (
+      {verification.hasResent && isAwaitingCode && (
+        <Banner tone="success" message="We’ve sent a new code" />
+      )}
+      {isComplete && (
         <Button
-          label={failure ? 'Try again' : 'Sign in'}
+          label={isVerifying ? 'Signing in…' : 'Try again'}
           loading={isVerifying}
           onPress={verification.submitCode}
         />
       )}
       <ResendButton
         delaySeconds={verification.resendDelaySeconds}
+        isPrimary={failure?.kind === 'expired'}
         isSending={verification.isResending}
         onPress={verification.resendCode}
       />
       <GuestButton variant="text" />
-      {!failure && (
+      {isAwaitingCode && (
         <Banner
           tone="accent"
           title="No email yet?"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
@@ -10,12 +10,19 @@ import { VanScene } from '@/shared/components/VanScene';
 import { EmailForm } from '../components/EmailForm';
 import { GuestButton } from '../components/GuestButton';
 
+/** Fits the logo and the van. On a short screen the sky extends behind the logo. */
+const MIN_HERO_HEIGHT_RATIO = 0.58;
+
 export function WelcomeScreen(): ReactElement {
+  const { width } = useWindowDimensions();
+
   return (
     <Screen contentStyle={styles.content}>
-      <Logo />
-      <View style={styles.scene}>
-        <VanScene />
+      <View style={[styles.hero, { minHeight: width * MIN_HERO_HEIGHT_RATIO }]}>
+        <View style={styles.scene}>
+          <VanScene />
+        </View>
+        <Logo />
       </View>
       <View style={styles.introduction}>
         <AppText role="heading" variant="heading">
@@ -36,6 +43,7 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.lg },
-  scene: { flexGrow: 1, justifyContent: 'flex-end' },
-  introduction: { gap: spacing.sm, paddingBottom: spacing.sm },
+  hero: { flexGrow: 1 },
+  scene: { position: 'absolute', right: 0, bottom: -spacing.md, left: 0 },
+  introduction: { gap: spacing.sm, paddingBottom: spacing.xs },
 });
