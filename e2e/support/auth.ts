@@ -76,9 +76,11 @@ export async function seedGuestSession(page: Page) {
 /** Submits the email form on Welcome or SignIn, and returns the emailed code. */
 export async function requestCodeThroughForm(page: Page, email = createEmail()) {
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
-  return receiveSignInCode(page, email, () =>
+  const code = await receiveSignInCode(page, email, () =>
     page.getByRole('button', { name: 'Email me a code' }).click(),
   );
+  await expect(getCodeField(page)).toBeVisible();
+  return code;
 }
 
 export function getCodeField(page: Page) {
@@ -89,4 +91,10 @@ export async function signInThroughForm(page: Page, email = createEmail()) {
   const code = await requestCodeThroughForm(page, email);
   await getCodeField(page).fill(code);
   await expect(getCodeField(page)).toBeHidden();
+}
+
+/** Enters a code other than `correctCode`, and waits until the app has refused it. */
+export async function enterWrongCode(page: Page, correctCode: string) {
+  await getCodeField(page).fill(correctCode === '000000' ? '111111' : '000000');
+  await expect(getCodeField(page)).toHaveValue('');
 }
