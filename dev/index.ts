@@ -19,6 +19,11 @@ function getDevApiUrl(): string {
 
 const isBrowser = Platform.OS === 'web';
 
+if (isBrowser) {
+  // SVG text inherits the page's font in a browser, and uses the system font on a phone.
+  document.body.style.fontFamily = '-apple-system, "Segoe UI", Roboto, Arial, sans-serif';
+}
+
 // In a browser, the card page's pop-up returns to this bundle, which must not start a second app.
 const isPaymentPopup = maybeCompleteAuthSession().type === 'success';
 
