@@ -7,6 +7,7 @@ import { disableReachabilityPolling } from '@/platform/reachability';
 import { secureTokenStorage } from '@/platform/secureTokenStorage';
 import { startApp } from '@/startApp';
 
+import { configureBrowserPage } from './browserPage';
 import { browserSharing } from './browserSharing';
 import { browserTokenStorage } from './browserTokenStorage';
 import { consoleReporter } from './consoleReporter';
@@ -20,8 +21,7 @@ function getDevApiUrl(): string {
 const isBrowser = Platform.OS === 'web';
 
 if (isBrowser) {
-  // SVG text inherits the page's font in a browser, and uses the system font on a phone.
-  document.body.style.fontFamily = '-apple-system, "Segoe UI", Roboto, Arial, sans-serif';
+  configureBrowserPage();
 }
 
 // In a browser, the card page's pop-up returns to this bundle, which must not start a second app.
