@@ -1,10 +1,11 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import type { Project } from '@/engine/project/project.schema';
+import { useUnfocusedDebounce } from '@/shared/hooks/useUnfocusedDebounce';
+import { useProject } from '@/stores/projectStore';
 
 import { MissingProjectScreen } from './MissingProjectScreen';
 import type { ProjectParams } from './routeTypes';
-import { useRouteProject } from './useRouteProject';
 
 type RouteComponent<Params> = (props: { route: { params: Params } }) => ReactElement;
 
@@ -22,7 +23,7 @@ export function withProject<Params extends object>(
   ScreenComponent: (props: Params & { project: Project }) => ReactElement | null,
 ): RouteComponent<Omit<Params, 'project'> & ProjectParams> {
   return function ProjectRoute({ route }): ReactElement {
-    const project = useRouteProject(route.params.projectId);
+    const project = useUnfocusedDebounce(useProject(route.params.projectId));
     if (!project) {
       return <MissingProjectScreen />;
     }
