@@ -84,8 +84,6 @@ export const layout = {
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stack: { gap: spacing.md },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  /** A chip's touch target is taller than its pill, which spaces the rows. */
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   /** A label and a value, which wrap onto two lines at large text sizes. */
   rowBetween: {
     flexDirection: 'row',

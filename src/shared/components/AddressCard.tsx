@@ -19,7 +19,7 @@ export function AddressCard({ address, onEdit }: AddressCardProps): ReactElement
       <ListRow
         icon="location-outline"
         title={recipientName || 'Delivery address'}
-        subtitle={[line1, line2, city, postcode].filter(Boolean).join(', ')}
+        subtitle={[line1, line2, `${city} ${postcode}`].filter(Boolean).join('\n')}
         trailing={
           onEdit && (
             <Button

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, spacing, tones } from '@/lib/theme';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import type { IconName } from './Icon';
 import { IconTile, type IconTileTone } from './IconTile';
+import { VanIllustration } from './VanIllustration';
 import { VanScene } from './VanScene';
 
 interface EmptyStateProps {
@@ -29,6 +31,7 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const defaultIllustration = useIsShortWindow() ? <VanIllustration width="90%" /> : <VanScene />;
   const ringColor = tones[iconTone === 'solid' ? 'accent' : iconTone].background;
 
   return (
@@ -38,7 +41,7 @@ export function EmptyState({
           <IconTile icon={icon} tone={iconTone} size="large" />
         </View>
       ) : (
-        (illustration ?? <VanScene />)
+        (illustration ?? defaultIllustration)
       )}
       <View style={styles.group}>
         <AppText role="heading" variant="figure" align="center">

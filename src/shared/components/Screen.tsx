@@ -42,6 +42,7 @@ export function Screen({
         {scrollable ? (
           <KeyboardAwareScrollView
             key={scrollKey}
+            tabIndex={0}
             bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
             keyboardShouldPersistTaps="handled"
             style={layout.fill}

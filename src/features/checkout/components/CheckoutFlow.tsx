@@ -23,7 +23,7 @@ interface CheckoutFlowProps {
 
 /** Shows the first step that is incomplete: delivery, kit, then review. */
 export function CheckoutFlow({ project, userId, isKitOnly }: CheckoutFlowProps): ReactElement {
-  const { request, quoteQuery, kitChoice, setKitChoice, placement } = useCheckout(
+  const { request, quoteQuery, kitChoice, setKitChoice, placement, notice } = useCheckout(
     project,
     isKitOnly,
   );
@@ -67,7 +67,7 @@ export function CheckoutFlow({ project, userId, isKitOnly }: CheckoutFlowProps):
   }
 
   const notices = (
-    <CheckoutNotices projectId={project.id} shortages={quote.shortages} notice={placement.notice} />
+    <CheckoutNotices projectId={project.id} shortages={quote.shortages} notice={notice} />
   );
   if (!address) {
     return (

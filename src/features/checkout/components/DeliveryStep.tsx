@@ -14,12 +14,7 @@ const TEXT_FIELDS = [
   { name: 'recipientName', label: 'Full name', autoComplete: 'name' },
   { name: 'line1', label: 'House and street', autoComplete: 'address-line1' },
   { name: 'line2', label: 'Flat, unit or village (optional)', autoComplete: 'address-line2' },
-  {
-    name: 'city',
-    label: 'Town or city',
-    autoComplete: 'postal-address-locality',
-    textContentType: 'addressCity',
-  },
+  { name: 'city', label: 'Town or city', textContentType: 'addressCity' },
 ] as const;
 
 interface DeliveryStepProps {
@@ -45,7 +40,7 @@ export function DeliveryStep({
   return (
     <CheckoutStepLayout
       stepName="Delivery"
-      title="Where shall we send it?"
+      title="Where’s it going?"
       footer={<Button label="Continue" trailingIcon="arrow-forward" onPress={submitAddress} />}
     >
       {notices}

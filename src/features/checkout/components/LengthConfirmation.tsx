@@ -57,7 +57,7 @@ export function LengthConfirmation({
       >
         <SelectionMark selected={isConfirmed} shape="checkbox" />
         <AppText variant="captionStrong" style={layout.fill}>
-          I’ve checked these lengths. Cut my cables to them.
+          I’ve checked these lengths
         </AppText>
       </PressableScale>
     </>

@@ -43,9 +43,8 @@ export function usePlaceOrder(): OrderPlacement {
     return collectPayment(order).catch(() => order);
   }
 
-  async function refreshPrices(error: Error): Promise<void> {
+  async function refreshQuote(error: Error): Promise<void> {
     if (error instanceof ApiError && error.isTransient) return;
-    void queryClient.invalidateQueries({ queryKey: queryKeys.catalogue });
     await queryClient.invalidateQueries({ queryKey: queryKeys.orders });
   }
 
@@ -57,7 +56,7 @@ export function usePlaceOrder(): OrderPlacement {
   const { mutate, reset, isPending, error, data } = useMutation({
     mutationFn: createAndPayOrder,
     onSuccess: applyPaymentOutcome,
-    onError: refreshPrices,
+    onError: refreshQuote,
   });
   const paymentNotice = data?.status === 'failed' ? describeFailedPayment(data) : null;
 

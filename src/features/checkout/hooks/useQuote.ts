@@ -17,7 +17,9 @@ export function useQuote(
 
   return useQuery({
     queryKey: queryKeys.quote({ project, request }),
-    queryFn: async () => {
+    queryFn: async ({ client }) => {
+      // Keeps the shopping list's prices and stock consistent with the quote.
+      void client.invalidateQueries({ queryKey: queryKeys.catalogue });
       await syncProject(project.id);
       return fetchQuote(request);
     },

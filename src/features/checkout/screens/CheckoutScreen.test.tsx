@@ -140,6 +140,15 @@ describe('kit', () => {
 });
 
 describe('review', () => {
+  test('names a part whose price differs from the shopping list', async () => {
+    const lines = [{ ...buildQuote().lines[0]!, unitPricePence: 999 }];
+    jest.mocked(fetchQuote).mockResolvedValue(buildQuote({ lines }));
+
+    await renderReviewStep();
+
+    expect(screen.getByText('ATOF blade fuse 10A is now £9.99')).toBeOnTheScreen();
+  });
+
   test('disables payment while a part is short of stock', async () => {
     const shortage = {
       sku: 'a',

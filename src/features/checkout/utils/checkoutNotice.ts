@@ -1,5 +1,7 @@
+import type { Catalogue } from '@/engine/catalogue/catalogue';
+import { formatPence } from '@/engine/format';
 import { ApiError } from '@/lib/apiError';
-import type { OrderResponse, StockShortage } from '@/lib/generated/api';
+import type { OrderLine, OrderResponse, StockShortage } from '@/lib/generated/api';
 import type { Tone } from '@/lib/theme';
 import { getFailureTitle, PAYMENT_FAILURE_MESSAGE } from '@/shared/utils/orderText';
 import { ProjectSyncError } from '@/stores/sync/projectSyncError';
@@ -71,6 +73,23 @@ export function describeFailedPayment(order: OrderResponse): CheckoutNotice {
     title: getFailureTitle(order),
     message: PAYMENT_FAILURE_MESSAGE,
   };
+}
+
+/** Names the quoted lines whose unit price differs from `displayedCatalogue`, if any do. */
+export function describePriceChanges(
+  lines: OrderLine[],
+  displayedCatalogue: Catalogue,
+): CheckoutNotice | null {
+  const message = lines
+    .filter(
+      ({ sku, unitPricePence }) =>
+        displayedCatalogue.itemsBySku.get(sku)?.unitPricePence !== unitPricePence,
+    )
+    .map(({ name, unitPricePence }) => `${name} is now ${formatPence(unitPricePence)}`)
+    .join('\n');
+  return message
+    ? { tone: 'warning', title: 'New prices since your shopping list', message }
+    : null;
 }
 
 export function describeShortage({ name, availableQty, requestedQty }: StockShortage): string {

@@ -23,15 +23,17 @@ export function OrderStatusCard({ order }: { order: OrderResponse }): ReactEleme
           <AppText role="heading" aria-live="polite" variant="figure">
             {headline}
           </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={2}>
-            {order.projectName}
-          </AppText>
+          <View style={layout.row}>
+            <AppText variant="caption" color="muted" numberOfLines={2} style={layout.fill}>
+              {order.projectName}
+            </AppText>
+            {isAwaitingCharge(order) ? (
+              <ActivityIndicator aria-label="Waiting for the bank" color={colors.text} />
+            ) : (
+              <Badge label={badge} tone={tone} />
+            )}
+          </View>
         </View>
-        {isAwaitingCharge(order) ? (
-          <ActivityIndicator aria-label="Waiting for the bank" color={colors.text} />
-        ) : (
-          <Badge label={badge} tone={tone} />
-        )}
       </View>
       {explanation ? <AppText color="secondary">{explanation}</AppText> : null}
       <OrderTimeline order={order} />

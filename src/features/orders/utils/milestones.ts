@@ -19,7 +19,7 @@ export function listMilestones(order: OrderResponse): Milestone[] {
     case 'pending':
       return [placed, ...fulfilment];
     case 'failed':
-      return [placed, { name: 'Closed unpaid', timestamp: order.failedAt }];
+      return [placed];
     case 'refunded':
       return [
         ...fulfilment.filter(({ timestamp }) => timestamp),

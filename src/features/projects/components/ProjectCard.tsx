@@ -48,13 +48,13 @@ export function ProjectCard({ record, onOpenMenu }: ProjectCardProps): ReactElem
               <AppText variant="caption" color="muted" numberOfLines={2}>
                 {describeVan(project)}
               </AppText>
-              <View style={styles.badges}>
-                <Badge label={SYSTEM_TIER_LABELS[project.systemTier]} />
-                {project.schematicUnlocked && <Badge label="Schematic ready" tone="success" />}
-                <ProjectSyncBadge record={record} />
-              </View>
             </View>
             <ProjectVan project={project} width="40%" />
+          </View>
+          <View style={styles.badges}>
+            <Badge label={SYSTEM_TIER_LABELS[project.systemTier]} />
+            {project.schematicUnlocked && <Badge label="Schematic ready" tone="success" />}
+            <ProjectSyncBadge record={record} />
           </View>
           <Divider />
           <View style={layout.rowBetween}>
@@ -87,7 +87,7 @@ export function ProjectCard({ record, onOpenMenu }: ProjectCardProps): ReactElem
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  badges: { ...layout.wrap, gap: spacing.xs, marginTop: spacing.sm },
+  badges: { ...layout.wrap, gap: spacing.xs, marginTop: -spacing.sm },
   figure: { ...layout.row, gap: spacing.xs },
   editedDate: { marginRight: sizes.touchTarget },
   menuButton: { position: 'absolute', right: spacing.xs, bottom: spacing.xxs },

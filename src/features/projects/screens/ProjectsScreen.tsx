@@ -12,6 +12,7 @@ import { StorageNotices } from '@/shared/components/StorageNotices';
 import { SyncStatusLabel } from '@/shared/components/SyncStatusLabel';
 import { useIsAwaitingProjects } from '@/shared/hooks/useIsAwaitingProjects';
 import { useQuizDraft } from '@/shared/hooks/useQuizDraft';
+import { useUnfocusedDebounce } from '@/shared/hooks/useUnfocusedDebounce';
 import { useProjectRecords } from '@/stores/projectStore';
 
 import { NewProjectButton } from '../components/NewProjectButton';
@@ -23,7 +24,7 @@ import { QuizDraftCard } from '../components/QuizDraftCard';
 const CARD_BATCH_SIZE = 4;
 
 export function ProjectsScreen(): ReactElement {
-  const records = useProjectRecords();
+  const records = useUnfocusedDebounce(useProjectRecords());
   const listRef = useRef<FlatList>(null);
   const [menu, setMenu] = useState<{ project: Project; visible: boolean } | null>(null);
   useScrollToTop(listRef);

@@ -65,7 +65,7 @@ export function VanFields({ control }: StepFieldsProps): ReactElement {
         name="roofAreaM2"
         label="Roof area"
         unit="m²"
-        hint="The clear space for solar panels. Enter 0 for none."
+        hint="Clear space for solar panels, or 0 for none."
       />
 
       <NotSureHelp

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { layout } from '@/lib/theme';
-import { Chip } from '@/shared/components/Chip';
+import { ChipGroup } from '@/shared/components/ChipGroup';
 import { FormTextField } from '@/shared/components/FormTextField';
 
 import type { StepFieldsProps } from '../utils/quizValues';
@@ -11,7 +9,8 @@ import { suggestVanModels } from '../utils/vanModels';
 
 export function VanModelField({ control }: StepFieldsProps): ReactElement {
   const { field } = useController({ control, name: 'vanModel' });
-  const suggestions = suggestVanModels(field.value ?? '');
+  const text = field.value ?? '';
+  const suggestions = suggestVanModels(text);
 
   return (
     <>
@@ -24,11 +23,12 @@ export function VanModelField({ control }: StepFieldsProps): ReactElement {
         autoCorrect={false}
       />
       {suggestions.length > 0 && (
-        <View role="group" aria-label="Suggested vans" style={layout.chips}>
-          {suggestions.map((model) => (
-            <Chip key={model} label={model} onPress={() => field.onChange(model)} />
-          ))}
-        </View>
+        <ChipGroup
+          label="Suggested vans"
+          options={suggestions.map((model) => ({ value: model, label: model }))}
+          value={text}
+          onChange={field.onChange}
+        />
       )}
     </>
   );

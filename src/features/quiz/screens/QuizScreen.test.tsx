@@ -48,7 +48,7 @@ test('fills in a suggested van model', async () => {
   await renderApp('Quiz');
   await fillField('Make and model', 'spr');
 
-  await pressButton('Mercedes Sprinter');
+  await pressControl('radio', 'Mercedes Sprinter');
 
   expect(screen.getByLabelText('Make and model')).toHaveDisplayValue('Mercedes Sprinter');
 });
