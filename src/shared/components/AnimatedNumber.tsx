@@ -3,7 +3,6 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSequence,
-  withSpring,
   withTiming,
 } from 'react-native-reanimated';
 
@@ -14,14 +13,14 @@ import { AppText, type AppTextProps } from './AppText';
 const AnimatedText = Animated.createAnimatedComponent(AppText);
 const PEAK_OFFSET = 5;
 const RISE_DURATION_MS = 70;
-const SPRING_CONFIG = { mass: 0.5, damping: 14, stiffness: 360 };
+const RETURN_DURATION_MS = 150;
 
 interface AnimatedNumberProps extends Omit<AppTextProps, 'children'> {
   value: number;
   format?: (value: number) => string;
 }
 
-/** Shows a new `value` at once, and springs up for an increase or down for a decrease. */
+/** Shows a new `value` at once, and nudges it up for an increase or down for a decrease. */
 export function AnimatedNumber({
   value,
   format = formatNumber,
@@ -39,7 +38,7 @@ export function AnimatedNumber({
     offsetY.set(
       withSequence(
         withTiming(direction * PEAK_OFFSET, { duration: RISE_DURATION_MS }),
-        withSpring(0, SPRING_CONFIG),
+        withTiming(0, { duration: RETURN_DURATION_MS }),
       ),
     );
   }, [value, offsetY]);

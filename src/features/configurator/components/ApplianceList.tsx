@@ -1,22 +1,23 @@
 import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { listAppliances } from '@/engine/appliances/applianceEdits';
-import { APPLIANCE_GROUP_LABELS, APPLIANCE_GROUPS } from '@/engine/appliances/standardAppliances';
+import {
+  APPLIANCE_GROUP_LABELS,
+  APPLIANCE_GROUPS,
+  getApplianceGroup,
+} from '@/engine/appliances/standardAppliances';
 import type { Project } from '@/engine/project/project.schema';
 import { layout, spacing } from '@/lib/theme';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
+import { CardSegment } from '@/shared/components/CardSegment';
 import { ChipGroup } from '@/shared/components/ChipGroup';
-import { ProjectSyncNotice } from '@/shared/components/ProjectSyncNotice';
 import { ListSectionHeader } from '@/shared/components/ListSectionHeader';
+import { ProjectSyncNotice } from '@/shared/components/ProjectSyncNotice';
 import { StorageNotices } from '@/shared/components/StorageNotices';
 
-import {
-  buildApplianceSections,
-  createArrangement,
-  type GroupFilter,
-} from '../utils/applianceSections';
+import { useProjectSelector } from '../hooks/useProjectSelector';
+import { buildApplianceSections, type GroupFilter } from '../utils/applianceSections';
 import { ApplianceRow } from './ApplianceRow';
 import { TierSelectors } from './TierSelectors';
 
@@ -26,16 +27,24 @@ const FILTER_OPTIONS: { value: GroupFilter; label: string }[] = [
 ];
 
 interface ApplianceListProps {
-  project: Project;
+  projectId: string;
+  pinnedIds: readonly string[];
   onAddAppliance: () => void;
 }
 
-export function ApplianceList({ project, onAddAppliance }: ApplianceListProps): ReactElement {
-  const projectId = project.id;
-  const [arrangement, setArrangement] = useState(() =>
-    createArrangement(project.appliances, 'all'),
-  );
-  const sections = buildApplianceSections(listAppliances(project), arrangement);
+function listCustomIds({ appliances }: Project): string[] {
+  return appliances.map(({ id }) => id).filter((id) => getApplianceGroup(id) === 'custom');
+}
+
+/** Holds only ids. Each row subscribes to its own appliance, so an edit renders one row. */
+export function ApplianceList({
+  projectId,
+  pinnedIds,
+  onAddAppliance,
+}: ApplianceListProps): ReactElement {
+  const [filter, setFilter] = useState<GroupFilter>('all');
+  const customIds = useProjectSelector(projectId, listCustomIds);
+  const sections = buildApplianceSections({ filter, customIds: customIds ?? [], pinnedIds });
   const firstSectionKey = sections[0]?.key;
   const addButton = (
     <Button
@@ -50,6 +59,7 @@ export function ApplianceList({ project, onAddAppliance }: ApplianceListProps): 
   return (
     <SectionList
       sections={sections}
+      keyExtractor={(applianceId) => applianceId}
       windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
@@ -57,12 +67,12 @@ export function ApplianceList({ project, onAddAppliance }: ApplianceListProps): 
         <View style={styles.header}>
           <StorageNotices />
           <ProjectSyncNotice projectId={projectId} />
-          <TierSelectors project={project} />
+          <TierSelectors projectId={projectId} />
           <ChipGroup
             label="Appliance group"
             options={FILTER_OPTIONS}
-            value={arrangement.filter}
-            onChange={(filter) => setArrangement(createArrangement(project.appliances, filter))}
+            value={filter}
+            onChange={setFilter}
           />
         </View>
       }
@@ -77,12 +87,9 @@ export function ApplianceList({ project, onAddAppliance }: ApplianceListProps): 
       }
       renderSectionHeader={({ section }) => <ListSectionHeader label={section.title} />}
       renderItem={({ item, index, section }) => (
-        <ApplianceRow
-          projectId={projectId}
-          appliance={item}
-          isFirst={index === 0}
-          isLast={index === section.data.length - 1}
-        />
+        <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
+          <ApplianceRow projectId={projectId} applianceId={item} />
+        </CardSegment>
       )}
       renderSectionFooter={({ section }) => (section.key === firstSectionKey ? addButton : null)}
     />

@@ -2,18 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Energy } from '@/engine/energy/dailyEnergy';
+import { selectSystem } from '@/engine/components/selectSystem';
 import { formatNumber } from '@/engine/format';
 import { colors, layout, radii, shadows, sizes, spacing, type TextColor } from '@/lib/theme';
 import { AnimatedNumber } from '@/shared/components/AnimatedNumber';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
+import { useCatalogue } from '@/shared/hooks/useCatalogue';
+import { useProject } from '@/stores/projectStore';
 
 import { EnergyBreakdown } from './EnergyBreakdown';
 
 interface EnergyBarProps {
-  energy: Energy;
-  batteryAh: number;
+  projectId: string;
   onOpenResults: () => void;
 }
 
@@ -46,16 +47,21 @@ function LiveFigure({ value, unit, caption, color }: LiveFigureProps): ReactElem
   );
 }
 
-export function EnergyBar({ energy, batteryAh, onOpenResults }: EnergyBarProps): ReactElement {
+export function EnergyBar({ projectId, onOpenResults }: EnergyBarProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width < sizes.regularWidth;
+  const catalogue = useCatalogue();
+  const project = useProject(projectId);
+  if (!project) return null;
+  // The bar needs no wiring, which is most of the cost of a full plan.
+  const { energy, sizing } = selectSystem(project, catalogue);
 
   return (
     <View style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.md) }]}>
       <EnergyBreakdown energy={energy} />
       <View style={styles.summary}>
         <LiveFigure value={energy.dailyWh} unit="Wh" caption="each day" color="inverse" />
-        <LiveFigure value={batteryAh} unit="Ah" caption="battery" color="inverseAccent" />
+        <LiveFigure value={sizing.batteryAh} unit="Ah" caption="battery" color="inverseAccent" />
         <Button
           label="Results"
           size="compact"

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatWholePounds } from '@/engine/format';
 import { MONITOR_TIER_LABELS, SYSTEM_TIER_LABELS } from '@/engine/project/labels';
-import { MONITOR_TIERS, type Project } from '@/engine/project/project.schema';
+import { MONITOR_TIERS } from '@/engine/project/project.schema';
 import { setMonitorTier, setSystemTier } from '@/engine/project/projectChange';
 import { layout, sizes, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
@@ -13,6 +13,7 @@ import { SectionLabel } from '@/shared/components/SectionLabel';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { updateProject } from '@/stores/projectStore';
 
+import { useProjectSelector } from '../hooks/useProjectSelector';
 import { useTierPrices } from '../hooks/useTierPrices';
 import { TierGuideSheet } from './TierGuideSheet';
 
@@ -21,15 +22,19 @@ const MONITOR_OPTIONS = MONITOR_TIERS.map((value) => ({
   label: MONITOR_TIER_LABELS[value],
 }));
 
-export function TierSelectors({ project }: { project: Project }): ReactElement {
-  const { id: projectId, systemTier, monitorTier } = project;
+export function TierSelectors({ projectId }: { projectId: string }): ReactElement | null {
+  const tiers = useProjectSelector(projectId, ({ systemTier, monitorTier }) => ({
+    systemTier,
+    monitorTier,
+  }));
   const [isGuideVisible, setIsGuideVisible] = useState(false);
-  const systemOptions = useTierPrices(project).map(({ tier, totalPence }) => ({
+  const systemOptions = useTierPrices(projectId).map(({ tier, totalPence }) => ({
     value: tier,
     label: SYSTEM_TIER_LABELS[tier],
     caption: formatWholePounds(totalPence),
   }));
 
+  if (!tiers) return null;
   return (
     <View style={styles.selectors}>
       <SectionLabel
@@ -50,14 +55,14 @@ export function TierSelectors({ project }: { project: Project }): ReactElement {
       <SegmentedControl
         label="System tier"
         options={systemOptions}
-        value={systemTier}
+        value={tiers.systemTier}
         onChange={(tier) => updateProject(projectId, (current) => setSystemTier(current, tier))}
       />
       <SectionLabel label="Monitor" />
       <SegmentedControl
         label="Monitoring tier"
         options={MONITOR_OPTIONS}
-        value={monitorTier}
+        value={tiers.monitorTier}
         onChange={(tier) => updateProject(projectId, (current) => setMonitorTier(current, tier))}
       />
       <TierGuideSheet visible={isGuideVisible} onClose={() => setIsGuideVisible(false)} />

@@ -26,6 +26,19 @@ describe('ConfiguratorScreen', () => {
     expect(screen.getByLabelText('400 Ah battery')).toBeOnTheScreen();
   });
 
+  it('keeps the order of the rows after a toggle', async () => {
+    await renderConfigurator();
+
+    toggleFridge();
+
+    const rowNames = screen.getAllByRole('switch').map(({ props }) => props.accessibilityLabel);
+    expect(rowNames.slice(0, 3)).toEqual([
+      'Projector',
+      'Compressor fridge (50 litres)',
+      'Fridge-freezer (90-130 litres)',
+    ]);
+  });
+
   it('updates the energy bar when hours change', async () => {
     await renderConfigurator();
 

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { selectSystem } from '@/engine/components/selectSystem';
 import type { Project } from '@/engine/project/project.schema';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
-import { useCatalogue } from '@/shared/hooks/useCatalogue';
 
 import { ApplianceList } from '../components/ApplianceList';
 import { EnergyBar } from '../components/EnergyBar';
@@ -14,8 +12,10 @@ import { EnergyBar } from '../components/EnergyBar';
 export function ConfiguratorScreen({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
   const projectId = project.id;
-  // The bar needs no wiring, which is most of the cost of a full plan.
-  const { energy, system } = selectSystem(project, useCatalogue());
+  // Fixed at mount, so that a toggled row does not move to another section.
+  const [pinnedIds] = useState(() =>
+    project.appliances.filter(({ enabled }) => enabled).map(({ id }) => id),
+  );
   const newestCustomId = project.appliances.filter(({ custom }) => custom).at(-1)?.id;
 
   function openApplianceForm(): void {
@@ -33,14 +33,18 @@ export function ConfiguratorScreen({ project }: { project: Project }): ReactElem
       }
       footer={
         <EnergyBar
-          energy={energy}
-          batteryAh={system.bank.capacityAh}
+          projectId={projectId}
           onOpenResults={() => navigation.navigate('Results', { projectId })}
         />
       }
     >
       {/* The key resets the filter and the scroll offset, which brings a new appliance into view. */}
-      <ApplianceList key={newestCustomId} project={project} onAddAppliance={openApplianceForm} />
+      <ApplianceList
+        key={newestCustomId}
+        projectId={projectId}
+        pinnedIds={pinnedIds}
+        onAddAppliance={openApplianceForm}
+      />
     </Screen>
   );
 }

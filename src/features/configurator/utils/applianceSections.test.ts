@@ -1,54 +1,27 @@
-import { editAppliance, listAppliances } from '@/engine/appliances/applianceEdits';
-import {
-  buildAppliance,
-  buildProject,
-  buildStandardAppliance,
-} from '@/engine/testing/buildProject';
+import { STANDARD_APPLIANCES } from '@/engine/appliances/standardAppliances';
 
-import {
-  type ApplianceSection,
-  buildApplianceSections,
-  createArrangement,
-} from './applianceSections';
+import { buildApplianceSections, type GroupFilter } from './applianceSections';
 
-const project = buildProject({
-  appliances: [
-    buildStandardAppliance('roofFan'),
-    buildAppliance({ id: 'older' }),
-    buildAppliance({ id: 'newer' }),
-  ],
-});
-const appliances = listAppliances(project);
-const arrangement = createArrangement(appliances, 'all');
+const customIds = ['older', 'newer'];
 
-function listIds(sections: ApplianceSection[]) {
-  return sections.flatMap(({ data }) => data.map(({ id }) => id));
+function listSectionIds(filter: GroupFilter) {
+  return buildApplianceSections({ filter, customIds, pinnedIds: ['roofFan'] }).map(
+    ({ data }) => data,
+  );
 }
 
 describe('buildApplianceSections', () => {
   it('lists every appliance once', () => {
-    const ids = listIds(buildApplianceSections(appliances, arrangement));
+    const expectedIds = [...customIds, ...STANDARD_APPLIANCES.map(({ id }) => id)];
 
-    expect(ids.sort()).toEqual(appliances.map(({ id }) => id).sort());
+    expect(listSectionIds('all').flat().sort()).toEqual(expectedIds.sort());
   });
 
-  it('starts with custom appliances, newest first, then enabled ones', () => {
-    const sections = buildApplianceSections(appliances, arrangement);
-
-    expect(listIds(sections.slice(0, 1))).toEqual(['newer', 'older', 'roofFan']);
-  });
-
-  it('keeps the order after a toggle', () => {
-    const toggled = listAppliances(editAppliance(project, 'toaster', { enabled: true }));
-
-    expect(listIds(buildApplianceSections(toggled, arrangement))).toEqual(
-      listIds(buildApplianceSections(appliances, arrangement)),
-    );
+  it('starts with custom appliances, newest first, then pinned ones', () => {
+    expect(listSectionIds('all')[0]).toEqual(['newer', 'older', 'roofFan']);
   });
 
   it('lists only the filtered group', () => {
-    const sections = buildApplianceSections(appliances, createArrangement(appliances, 'custom'));
-
-    expect(listIds(sections)).toEqual(['newer', 'older']);
+    expect(listSectionIds('custom')).toEqual([['newer', 'older']]);
   });
 });

@@ -3,50 +3,43 @@ import {
   APPLIANCE_GROUPS,
   type ApplianceGroup,
   getApplianceGroup,
+  STANDARD_APPLIANCES,
 } from '@/engine/appliances/standardAppliances';
-import type { Appliance } from '@/engine/project/appliance.schema';
 
 export type GroupFilter = ApplianceGroup | 'all';
 
-/** A snapshot taken when a filter is chosen, so that a toggled row does not move. */
-export interface ListArrangement {
+interface SectionOptions {
   filter: GroupFilter;
-  pinnedIds: ReadonlySet<string>;
+  /** Oldest first. */
+  customIds: readonly string[];
+  /** Standard appliances to list at the top. */
+  pinnedIds: readonly string[];
 }
 
-export interface ApplianceSection {
+interface ApplianceSection {
   key: string;
   title: string;
-  data: Appliance[];
-}
-
-export function createArrangement(
-  appliances: readonly Appliance[],
-  filter: GroupFilter,
-): ListArrangement {
-  const enabledIds = appliances.filter(({ enabled }) => enabled).map(({ id }) => id);
-  return { filter, pinnedIds: new Set(enabledIds) };
+  /** Appliance ids. */
+  data: string[];
 }
 
 /** Lists custom appliances (newest first) and pinned ones, then the remainder by group. */
-export function buildApplianceSections(
-  appliances: readonly Appliance[],
-  { filter, pinnedIds }: ListArrangement,
-): ApplianceSection[] {
-  const matching = appliances.filter(
-    ({ id }) => filter === 'all' || getApplianceGroup(id) === filter,
+export function buildApplianceSections({
+  filter,
+  customIds,
+  pinnedIds,
+}: SectionOptions): ApplianceSection[] {
+  const ids = [...[...customIds].reverse(), ...STANDARD_APPLIANCES.map(({ id }) => id)].filter(
+    (id) => filter === 'all' || getApplianceGroup(id) === filter,
   );
-  const custom = matching.filter((appliance) => appliance.custom).reverse();
-  const standard = matching.filter((appliance) => !appliance.custom);
-  const pinned = standard.filter(({ id }) => pinnedIds.has(id));
-  const unpinned = standard.filter(({ id }) => !pinnedIds.has(id));
+  const topIds = new Set([...customIds, ...pinnedIds]);
 
   return [
-    { key: 'pinned', title: 'Your list', data: [...custom, ...pinned] },
+    { key: 'top', title: 'Your list', data: ids.filter((id) => topIds.has(id)) },
     ...APPLIANCE_GROUPS.map((group) => ({
       key: group,
       title: APPLIANCE_GROUP_LABELS[group],
-      data: unpinned.filter(({ id }) => getApplianceGroup(id) === group),
+      data: ids.filter((id) => !topIds.has(id) && getApplianceGroup(id) === group),
     })),
   ].filter(({ data }) => data.length > 0);
 }
