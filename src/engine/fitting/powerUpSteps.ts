@@ -1,16 +1,13 @@
 import type { SelectedSystem, SolarSystem } from '../components/selectedSystem.types';
 import { formatCount, formatNumber } from '../format';
+import { needsPrechargeResistor } from '../wiring/circuits/setupTools';
 import { createStep } from './createStep';
 import type { FittingStep, SettingsSheet } from './fitting.types';
 
 export const SETTINGS_STEP_ID = 'settings';
 
-function needsPrecharge({ inverter, bms }: SelectedSystem): boolean {
-  return inverter !== null && !bms?.specifications.hasPrecharge;
-}
-
 function listSwitchOnInstructions(system: SelectedSystem): string[] {
-  if (needsPrecharge(system)) {
+  if (needsPrechargeResistor(system)) {
     return [
       'Clip the pre-charge resistor across the isolator’s two studs. It fills the inverter’s capacitors gently, which prevents a spark.',
       'Watch the voltage between the busbars. When it stops rising, turn the isolator on and take the resistor off.',
@@ -31,7 +28,7 @@ export function listPowerUpSteps(
     createStep({
       id: 'powerUp',
       phaseId: 'powerUp',
-      title: needsPrecharge(system) ? 'Pre-charge and switch on' : 'Switch the battery on',
+      title: needsPrechargeResistor(system) ? 'Pre-charge and switch on' : 'Switch the battery on',
       summary: 'The first power-up',
       instructions: [
         'Check that no nut is still finger-tight, that no tool is left in the compartment, and that every appliance is off.',

@@ -1,6 +1,7 @@
 import type { SelectedSystem } from '../components/selectedSystem.types';
 import { formatNumber } from '../format';
 import { calculateChargeLimits, type ChargeLimits } from '../wiring/chargeLimits';
+import { needsInverterInterface, needsSolarUsbLead } from '../wiring/circuits/setupTools';
 import { MAINS_CIRCUITS } from '../wiring/standards';
 import type { DeviceSettings, Setting, SettingsSheet } from './fitting.types';
 
@@ -30,13 +31,13 @@ function listChargeSettings(currentA: number, ratedA: number): Setting[] {
 }
 
 function describeSolarController(
-  { solar }: SelectedSystem,
-  { solarA }: ChargeLimits,
+  system: SelectedSystem,
+  limits: ChargeLimits,
 ): DeviceSettings | null {
+  const { solar } = system;
   if (!solar) return null;
   const { sku, name, specifications } = solar.controller;
-  const isLimited = solarA < specifications.chargeCurrentA;
-  const wiredMethod = isLimited
+  const wiredMethod = needsSolarUsbLead(system, limits)
     ? 'Use VictronConnect on a computer, through the VE.Direct to USB interface.'
     : 'Turn its rotary switch to the lithium position shown in its manual.';
   return {
@@ -45,7 +46,7 @@ function describeSolarController(
     sku,
     productName: name,
     method: specifications.hasBluetooth ? BLUETOOTH_METHOD : wiredMethod,
-    settings: listChargeSettings(solarA, specifications.chargeCurrentA),
+    settings: listChargeSettings(limits.solarA, specifications.chargeCurrentA),
   };
 }
 
@@ -72,9 +73,10 @@ function describeDcdcCharger(
 }
 
 function describeInverterCharger(
-  { inverter }: SelectedSystem,
-  { inverterChargerA }: ChargeLimits,
+  system: SelectedSystem,
+  limits: ChargeLimits,
 ): DeviceSettings | null {
+  const { inverter } = system;
   if (inverter?.category !== 'inverterCharger') return null;
   return {
     id: 'inverter',
@@ -82,11 +84,11 @@ function describeInverterCharger(
     sku: inverter.sku,
     productName: inverter.name,
     method:
-      inverter.requiredSkus.length > 0
+      inverter.requiredSkus.length > 0 || needsInverterInterface(system, limits)
         ? 'Use VictronConnect through the MK3-USB interface, with both consumer units switched off.'
         : 'Set it as its manual describes, with both consumer units switched off.',
     settings: [
-      ...listChargeSettings(inverterChargerA, inverter.specifications.chargerCurrentA),
+      ...listChargeSettings(limits.inverterChargerA, inverter.specifications.chargerCurrentA),
       {
         label: 'AC input current limit',
         value: `${MAINS_CIRCUITS.full.breakerA} A`,

@@ -15,6 +15,7 @@ import { addFuseBoxes } from './circuits/fuseBoxes';
 import { addIsolator, connectMainCircuit, selectMainFuse } from './circuits/mainCircuit';
 import { addMainsWiring } from './circuits/mains';
 import { addGxDevice, addShunt } from './circuits/monitor';
+import { addSetupTools } from './circuits/setupTools';
 import { connectSolarArray } from './circuits/solarArray';
 import { connectStarterBattery, createStarterFeed } from './circuits/starterBattery';
 import type { Draft } from './draft';
@@ -70,4 +71,5 @@ export function connectSystem(draft: Draft): void {
   const hookupUnit = addMainsWiring(draft, inverter?.node, mainsCharger?.node);
   addEarthing(draft, { negativeBusbar: busbars.takeEarthPort(), mainSize, hookupUnit, inverter });
   addControlWiring(draft);
+  addSetupTools(draft);
 }

@@ -3,7 +3,6 @@ import type { Inverter } from '../../components/selectedSystem.types';
 import { formatNumber } from '../../format';
 import { createBranch, type Branch } from '../branches';
 import { addNode, type Draft } from '../draft';
-import { addComponent, selectPartOfType } from '../parts';
 import {
   createPort,
   createPortPair,
@@ -26,22 +25,10 @@ function createMarkedPorts(
   };
 }
 
-function addPrechargeResistor(draft: Draft): void {
-  addComponent(draft, {
-    role: 'accessory',
-    item: selectPartOfType(draft, 'accessory', 'prechargeResistor'),
-    qty: 1,
-    title: 'Pre-charge resistor',
-    reason:
-      'Charges the inverter gently before you switch the battery on, which prevents a damaging spark.',
-  });
-}
-
 export function addInverter(draft: Draft, { sku, category, specifications }: Inverter): Branch {
   const name = category === 'inverterCharger' ? 'Inverter/charger' : 'Inverter';
   const detail = `${formatNumber(specifications.continuousPowerW)} W`;
   const node = addNode(draft, { id: 'inverter', kind: 'inverter', name, detail, sku });
-  if (!draft.system.bms?.specifications.hasPrecharge) addPrechargeResistor(draft);
   const connector = getConnector(specifications);
   return createBranch(draft, {
     ports: createPortPair(node, connector),

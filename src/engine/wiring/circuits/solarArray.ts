@@ -22,7 +22,7 @@ import {
   PV_CURRENT_FACTOR,
 } from '../standards';
 import type { Run, WiringNode } from '../wiring.types';
-import { addPvIsolatorComponent, addRoofComponents, addSetupLead } from './solarParts';
+import { addPvIsolatorComponent, addRoofComponents } from './solarParts';
 
 function createPvLoad({ panel, seriesCount }: SolarSystem, stringCount: number): CableLoad {
   const { shortCircuitCurrentA, maxPowerCurrentA, maxPowerVoltageV } = panel.specifications;
@@ -106,7 +106,6 @@ export function connectSolarArray(draft: Draft, solar: SolarSystem, controller: 
   const load = createPvLoad(solar, solar.parallelCount);
   const { sku, specifications } = addPvIsolatorComponent(draft, solar, load.currentA);
   addRoofComponents(draft, solar);
-  addSetupLead(draft, solar);
   const isolator = addNode(draft, {
     id: 'pvIsolator',
     kind: 'pvIsolator',

@@ -2,11 +2,9 @@ import type { ItemOf } from '../../catalogue/catalogue';
 import type { SolarSystem } from '../../components/selectedSystem.types';
 import { calculateColdVoltageV } from '../../components/solar/panelLayout';
 import { formatCount, formatNumber } from '../../format';
-import { calculateChargeLimits } from '../chargeLimits';
 import type { Draft } from '../draft';
 import { addComponent, selectPartOfType, type PartType } from '../parts';
 import { PV_CURRENT_FACTOR } from '../standards';
-import { addLeadComponent } from './dataLeads';
 
 export function addPvIsolatorComponent(
   draft: Draft,
@@ -42,17 +40,6 @@ export function addPvIsolatorComponent(
     protects: ['the solar controller and anyone working on it, by disconnecting the panels'],
   });
   return item;
-}
-
-/** A controller without Bluetooth needs a computer lead for its charge current to be turned down. */
-export function addSetupLead(draft: Draft, { controller: { specifications } }: SolarSystem): void {
-  if (specifications.hasBluetooth) return;
-  if (calculateChargeLimits(draft.system).solarA === specifications.chargeCurrentA) return;
-  addLeadComponent(draft, 'veDirectUsbCable', {
-    title: 'USB data lead',
-    reason:
-      'Lets a computer turn your solar controller down to your battery’s charge limit, as it has no Bluetooth.',
-  });
 }
 
 /** Adds the parts that fix the array to the roof and bring its cables inside. */
