@@ -1,9 +1,9 @@
-import { getCentre, getPointBounds, getRectBounds, type Rect } from './geometry';
+import { getCentre, getBounds, type Rect } from './geometry';
 import { BAR_NAME_WIDTH, LINE_HEIGHT } from './metrics';
 import type { NodeSymbol, Wire } from './schematic.types';
 
 export function getWireBounds({ points, annotations }: Wire): Rect {
-  return getRectBounds([getPointBounds(points), ...annotations.map(({ rect }) => rect)]);
+  return getBounds([...points, ...annotations.map(({ rect }) => rect)]);
 }
 
 function getSymbolBounds({ form, rect, nameLines }: NodeSymbol): Rect {
@@ -15,5 +15,5 @@ function getSymbolBounds({ form, rect, nameLines }: NodeSymbol): Rect {
 }
 
 export function getContentBounds(symbols: NodeSymbol[], wires: Wire[]): Rect {
-  return getRectBounds([...symbols.map(getSymbolBounds), ...wires.map(getWireBounds)]);
+  return getBounds([...symbols.map(getSymbolBounds), ...wires.map(getWireBounds)]);
 }

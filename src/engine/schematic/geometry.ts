@@ -46,16 +46,23 @@ export function intersectsRect(first: Rect, second: Rect): boolean {
   );
 }
 
-export function getPointBounds(points: readonly Point[]): Rect {
-  const xValues = points.map((point) => point.x);
-  const yValues = points.map((point) => point.y);
-  const x = Math.min(...xValues);
-  const y = Math.min(...yValues);
-  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
+export function translateRect({ x, y, width, height }: Rect, offset: Point): Rect {
+  return { x: x + offset.x, y: y + offset.y, width, height };
 }
 
-export function getRectBounds(rects: readonly Rect[]): Rect {
-  return getPointBounds(rects.flatMap((rect) => [rect, { x: getRight(rect), y: getBottom(rect) }]));
+/** Returns the smallest rectangle that contains every point and rectangle in `elements`. */
+export function getBounds(elements: readonly (Point & Partial<Size>)[]): Rect {
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (const { x, y, width = 0, height = 0 } of elements) {
+    if (x < left) left = x;
+    if (y < top) top = y;
+    if (x + width > right) right = x + width;
+    if (y + height > bottom) bottom = y + height;
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 /** Returns 0 for a `point` inside `rect`. */

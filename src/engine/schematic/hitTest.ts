@@ -1,7 +1,7 @@
 import { findMinimum } from '../collections';
 import {
   getCentre,
-  getPointBounds,
+  getBounds,
   listSegments,
   measureDistanceToRect,
   type Point,
@@ -25,7 +25,7 @@ function listWireTargets(wire: Wire): Target[] {
     : { kind: 'node', id: wire.fromNode };
   return [
     ...wire.annotations.map(({ rect }) => rect),
-    ...listSegments(wire.points).map(({ start, end }) => getPointBounds([start, end])),
+    ...listSegments(wire.points).map(({ start, end }) => getBounds([start, end])),
   ].map((rect) => ({ selection, rect }));
 }
 

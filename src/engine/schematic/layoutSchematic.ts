@@ -1,6 +1,6 @@
 import type { Netlist } from '../wiring/wiring.types';
 import { getContentBounds } from './bounds';
-import { getRectBounds, type Point, type Rect } from './geometry';
+import { getBounds, type Point, type Rect, translateRect } from './geometry';
 import { createDraft, type Draft } from './layout/draft';
 import { layoutAlternator } from './layout/layoutAlternator';
 import { layoutBattery } from './layout/layoutBattery';
@@ -33,6 +33,18 @@ function placeBusbar(draft: Draft, nodeId: string, y: number, content: Rect): Re
   return bar;
 }
 
+function translateDraft({ symbols, wires }: Draft, offset: Point): void {
+  for (const symbol of symbols) {
+    symbol.rect = translateRect(symbol.rect, offset);
+  }
+  for (const wire of wires) {
+    wire.points = wire.points.map(({ x, y }) => ({ x: x + offset.x, y: y + offset.y }));
+    for (const annotation of wire.annotations) {
+      annotation.rect = translateRect(annotation.rect, offset);
+    }
+  }
+}
+
 /** Lays out two busbars with the sources above them, and the battery and the loads below. */
 export function layoutSchematic(plan: Netlist): Schematic {
   const draft = createDraft(plan);
@@ -41,22 +53,13 @@ export function layoutSchematic(plan: Netlist): Schematic {
   layoutLoads(draft, layoutBattery(draft, lowerOriginY), lowerOriginY);
 
   const content = getContentBounds(draft.symbols, draft.wires);
-  const busbarBand = getRectBounds([
+  const busbarBand = getBounds([
     placeBusbar(draft, 'positiveBusbar', POSITIVE_BUSBAR_Y, content),
     placeBusbar(draft, 'negativeBusbar', NEGATIVE_BUSBAR_Y, content),
   ]);
 
-  const offsetX = SHEET_MARGIN - content.x;
-  const offsetY = SHEET_MARGIN + TITLE_BLOCK_HEIGHT - content.y;
-  const moveToSheet = <Position extends Point>(position: Position): Position => ({
-    ...position,
-    x: position.x + offsetX,
-    y: position.y + offsetY,
-  });
-  const moveRect = <Element extends { rect: Point }>(element: Element): Element => ({
-    ...element,
-    rect: moveToSheet(element.rect),
-  });
+  const offset = { x: SHEET_MARGIN - content.x, y: SHEET_MARGIN + TITLE_BLOCK_HEIGHT - content.y };
+  translateDraft(draft, offset);
 
   return {
     size: {
@@ -69,14 +72,10 @@ export function layoutSchematic(plan: Netlist): Schematic {
       width: content.width,
       height: TITLE_BLOCK_HEIGHT,
     },
-    busbarBand: moveToSheet(busbarBand),
+    busbarBand: translateRect(busbarBand, offset),
     sectionNames: draft.sectionNames,
-    symbols: draft.symbols.map(moveRect),
-    wires: draft.wires.map((wire) => ({
-      ...wire,
-      points: wire.points.map(moveToSheet),
-      annotations: wire.annotations.map(moveRect),
-    })),
-    busbarNames: placeBusbarNames(draft.symbols, draft.wires).map(moveRect),
+    symbols: draft.symbols,
+    wires: draft.wires,
+    busbarNames: placeBusbarNames(draft.symbols, draft.wires),
   };
 }

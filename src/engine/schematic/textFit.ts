@@ -14,25 +14,33 @@ const ADVANCE_GROUPS: readonly [characters: string, advanceEm: number][] = [
 /** Covers W, CJK and any other character. An emoji counts twice, as a surrogate pair. */
 const DEFAULT_ADVANCE_EM = 1;
 
-const ADVANCE_BY_CHARACTER = new Map(
-  ADVANCE_GROUPS.flatMap(([characters, advanceEm]) =>
-    [...characters].map((character) => [character, advanceEm] as const),
-  ),
-);
+/** Dense up to the highest code above, because a `Map` look-up per character is slow. */
+const ADVANCE_BY_CHAR_CODE: number[] = Array('−'.charCodeAt(0) + 1).fill(DEFAULT_ADVANCE_EM);
+for (const [characters, advanceEm] of ADVANCE_GROUPS) {
+  for (const character of characters) {
+    ADVANCE_BY_CHAR_CODE[character.charCodeAt(0)] = advanceEm;
+  }
+}
+
+function sumAdvancesEm(text: string): number {
+  let widthEm = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    widthEm += ADVANCE_BY_CHAR_CODE[text.charCodeAt(index)] ?? DEFAULT_ADVANCE_EM;
+  }
+  return widthEm;
+}
 
 /** An upper estimate: the layout runs without a font, and each platform draws with its own. */
 export function estimateTextWidth(text: string, fontSize: number): number {
-  let widthEm = 0;
-  for (let index = 0; index < text.length; index += 1) {
-    widthEm += ADVANCE_BY_CHARACTER.get(text.charAt(index)) ?? DEFAULT_ADVANCE_EM;
-  }
-  return Math.ceil(widthEm * fontSize);
+  return Math.ceil(sumAdvancesEm(text) * fontSize);
 }
 
 function takeFittingPrefix(text: string, fontSize: number, maxWidth: number): string {
   let prefix = '';
+  let widthEm = 0;
   for (const character of text) {
-    if (estimateTextWidth(prefix + character, fontSize) > maxWidth) {
+    widthEm += sumAdvancesEm(character);
+    if (widthEm * fontSize > maxWidth) {
       break;
     }
     prefix += character;

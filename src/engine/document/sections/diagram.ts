@@ -6,7 +6,7 @@ import { drawLegend } from '../../schematic/drawing/drawTitleBlock';
 import { listRedactedShapes, listShapes } from '../../schematic/drawing/listShapes';
 import type { Shape } from '../../schematic/drawing/shape.types';
 import { drawRect, drawText } from '../../schematic/drawing/shapes';
-import { centreRect, getCentre, getRectBounds } from '../../schematic/geometry';
+import { centreRect, getCentre, getBounds } from '../../schematic/geometry';
 import type { Schematic } from '../../schematic/schematic.types';
 import { formatInlineName } from '../../wiring/cableText';
 import { type Html, html } from '../html';
@@ -45,7 +45,7 @@ function drawSheetMarker(
 
 /** A map of the sheets. It has no text of the diagram, which would be too small to read. */
 function renderOverview(schematic: Schematic, sheets: Sheet[], palette: DrawingPalette): Html {
-  const bounds = getRectBounds(sheets.map((sheet) => sheet.bounds));
+  const bounds = getBounds(sheets.map((sheet) => sheet.bounds));
   const scale = Math.min(CONTENT_WIDTH_PT / bounds.width, OVERVIEW_HEIGHT_PT / bounds.height);
   const shapes = [
     ...listRedactedShapes(drawElements(schematic, palette)),
@@ -72,7 +72,7 @@ function renderSheet(
   palette: DrawingPalette,
 ): Html {
   const legend = drawLegend({ x: 0, y: 0 }, sheet.wires, palette);
-  return html`<section class="page block">
+  return html`<section class="block ${sheet.sheetNumber === 1 && 'page'}">
     <h2>S${sheet.sheetNumber} · ${formatSheetTitle(sheet)}</h2>
     <p class="muted single-line">
       Sheet ${sheet.sheetNumber} of ${sheetCount} · Lengths are one way · ${projectName}

@@ -84,7 +84,7 @@ export function renderFuseTable({ fuses, cables }: Plan): Html {
         <td class="value">${cables.find(({ id }) => id === fuse.cableId)?.label ?? null}</td>
       </tr>`,
   );
-  return html`<section>
+  return html`<section class="block">
     <h2>Fuses</h2>
     ${renderTable(['Fuse', 'Rating', 'Position', 'Circuit', 'Cable'], rows)}
   </section>`;

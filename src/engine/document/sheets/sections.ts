@@ -1,6 +1,6 @@
 import { getContentBounds } from '../../schematic/bounds';
 import {
-  getPointBounds,
+  getBounds,
   inflateRect,
   intersectsRect,
   moveTowards,
@@ -36,7 +36,7 @@ function createStub(fullWire: Wire, points: Point[], otherSectionIndex: number):
     return [];
   }
   const end = start.x === corner.x ? corner : moveTowards(start, corner, HORIZONTAL_STUB_LENGTH);
-  const segment = inflateRect(getPointBounds([start, end]), 1);
+  const segment = inflateRect(getBounds([start, end]), 1);
   const tags = fullWire.annotations.filter(({ rect }) => intersectsRect(rect, segment));
   const hasLabel = tags.some(({ kind }) => kind === 'label');
   const captions = fullWire.annotations.filter(({ kind }) => hasLabel && kind === 'caption');

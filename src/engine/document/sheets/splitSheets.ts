@@ -1,6 +1,6 @@
 import { getContentBounds } from '../../schematic/bounds';
 import type { Elements } from '../../schematic/drawing/drawSchematic';
-import { getCentre, getRectBounds, inflateRect, type Rect } from '../../schematic/geometry';
+import { getCentre, getBounds, inflateRect, type Rect } from '../../schematic/geometry';
 import { createTag } from '../../schematic/layout/annotations';
 import { placeBusbarNames } from '../../schematic/layout/placeBusbarNames';
 import type { Schematic, Wire } from '../../schematic/schematic.types';
@@ -10,7 +10,7 @@ import { listSections, type Section, type Stub } from './sections';
 const SHEET_PADDING = 8;
 const MAX_CONTENT_WIDTH = CONTENT_WIDTH_PT / MIN_PRINT_SCALE - 2 * SHEET_PADDING;
 
-/** One page of the diagram: whole sections, with the length of the busbars that they use. */
+/** A part of the diagram that fits on a page: whole sections, with the length of the busbars that they use. */
 export interface Sheet extends Elements {
   sheetNumber: number;
   sectionNames: string[];
@@ -24,7 +24,7 @@ function groupSections(sections: Section[], busbarY: number): Section[][] {
   const isAboveBusbars = ({ bounds }: Section): boolean => getCentre(bounds).y < busbarY;
   const fitsOneSheet = (group: Section[]): boolean =>
     new Set(group.map(isAboveBusbars)).size === 1 &&
-    getRectBounds(group.map(({ bounds }) => bounds)).width <= MAX_CONTENT_WIDTH;
+    getBounds(group.map(({ bounds }) => bounds)).width <= MAX_CONTENT_WIDTH;
 
   const groups: Section[][] = [];
   for (const section of sections) {
@@ -69,7 +69,7 @@ export function splitSheets(schematic: Schematic): Sheet[] {
 
     const content = getContentBounds(symbols, wires);
     const span = { x: content.x, width: content.width };
-    const bounds = inflateRect(getRectBounds([content, { ...busbarBand, ...span }]), SHEET_PADDING);
+    const bounds = inflateRect(getBounds([content, { ...busbarBand, ...span }]), SHEET_PADDING);
     const bars = busbars.map((busbar) => ({ ...busbar, rect: { ...busbar.rect, ...span } }));
     return {
       sheetNumber,

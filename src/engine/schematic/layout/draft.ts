@@ -2,6 +2,13 @@ import type { Cable, Fuse, Netlist, NodeKind, WiringNode } from '../../wiring/wi
 import type { Point } from '../geometry';
 import type { NodeSymbol, Wire } from '../schematic.types';
 
+/** The far end of a data cable that runs along a track below the busbars. */
+export interface DataDrop {
+  cable: Cable;
+  end: Point;
+  labelY: number;
+}
+
 /** The netlist, indexed, and what the layout functions have placed so far. */
 export interface Draft {
   netlist: Netlist;
@@ -11,8 +18,7 @@ export interface Draft {
   sectionNames: string[];
   symbols: NodeSymbol[];
   wires: Wire[];
-  /** The placed ends of the data cables that run along tracks below the busbars. */
-  dataDrops: { cable: Cable; end: Point; labelY: number }[];
+  dataDrops: DataDrop[];
 }
 
 export function createDraft(netlist: Netlist): Draft {

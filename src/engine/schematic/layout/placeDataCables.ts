@@ -1,5 +1,5 @@
 import type { Point } from '../geometry';
-import type { Draft } from './draft';
+import type { DataDrop, Draft } from './draft';
 import { placeWire } from './placeWire';
 import { DATA_TERMINAL_PITCH, NEGATIVE_BUSBAR_Y } from './spacing';
 
@@ -23,14 +23,22 @@ export function addLowerDataDrop(draft: Draft, nodeId: string, end: Point, origi
   }
 }
 
+/** The BMS's cables run right and the GX device's run left. In this order neither set crosses itself. */
+function getTrackRank({ cable, end }: DataDrop): number {
+  return cable.fromNode === 'bms' ? end.x : -end.x;
+}
+
 /**
  * Routes the data cables that leave the top of `nodeId`, from `firstTerminal` rightwards. Each
  * has its own horizontal track below the busbars.
  */
 export function placeDataCables(draft: Draft, nodeId: string, firstTerminal: Point): void {
-  // The drop furthest right takes the top track, so cables that run left nest without crossing.
-  const dropsByTrack = [...draft.dataDrops].sort((first, second) => second.end.x - first.end.x);
-  const ownDrops = dropsByTrack.filter(({ cable }) => cable.fromNode === nodeId).reverse();
+  const dropsByTrack = [...draft.dataDrops].sort(
+    (first, second) => getTrackRank(first) - getTrackRank(second),
+  );
+  const ownDrops = draft.dataDrops
+    .filter(({ cable }) => cable.fromNode === nodeId)
+    .sort((first, second) => first.end.x - second.end.x);
   ownDrops.forEach((drop, index) => {
     const { cable, end, labelY } = drop;
     const x = firstTerminal.x + index * DATA_TERMINAL_PITCH;

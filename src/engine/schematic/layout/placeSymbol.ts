@@ -13,12 +13,16 @@ export function placeSymbol(draft: Draft, nodeId: string, form: SymbolForm, rect
   const innerWidth = rect.width - (form === 'box' ? BOX.textOffset : 0) - BOX.padding / 2;
   const maxWidth = form === 'bar' ? BAR_NAME_WIDTH : innerWidth;
   const nameLines = wrapText(node.name, {
-    ...TEXT_STYLES.name,
+    fontSize: TEXT_STYLES.name.fontSize,
     maxWidth,
     maxLineCount: BOX_LINE_COUNT,
   });
   const maxLineCount = BOX_LINE_COUNT - nameLines.length;
-  const detailLines = wrapText(node.detail, { ...TEXT_STYLES.detail, maxWidth, maxLineCount });
+  const detailLines = wrapText(node.detail, {
+    fontSize: TEXT_STYLES.detail.fontSize,
+    maxWidth,
+    maxLineCount,
+  });
   draft.symbols.push({
     node,
     sectionIndex: getSectionIndex(draft),

@@ -40,8 +40,10 @@ export function prependCorner(startX: number, route: Route): Route {
 }
 
 function annotateTerminals(draft: Draft, link: Cable | Joint, points: Polyline): Annotation[] {
-  const [first, second] = points;
-  const [last = second, penultimate = first] = [...points].reverse();
+  const first = points[0];
+  const second = points[1];
+  const last = points.at(-1) ?? second;
+  const penultimate = points.at(-2) ?? first;
   const fromKind = getNode(draft, link.fromNode).kind;
   const toKind = getNode(draft, link.toNode).kind;
   return [
@@ -50,17 +52,13 @@ function annotateTerminals(draft: Draft, link: Cable | Joint, points: Polyline):
   ];
 }
 
-function identifyWire(
-  draft: Draft,
-  { id, fromNode, toNode }: Cable | Joint,
-): Pick<Wire, 'id' | 'fromNode' | 'toNode' | 'sectionIndex'> {
-  return { id, fromNode, toNode, sectionIndex: getSectionIndex(draft) };
-}
-
 export function placeWire(draft: Draft, cableId: string, route: Route): Wire {
   const cable = getCable(draft, cableId);
   const wire = {
-    ...identifyWire(draft, cable),
+    id: cableId,
+    fromNode: cable.fromNode,
+    toNode: cable.toNode,
+    sectionIndex: getSectionIndex(draft),
     style: getWireStyle(cable),
     strokeWidth: getStrokeWidth(cable),
     points: route.points,
@@ -86,7 +84,10 @@ export function placeJoint(draft: Draft, joint: Joint, start: Point, endY: numbe
     ),
   );
   draft.wires.push({
-    ...identifyWire(draft, joint),
+    id: joint.id,
+    fromNode: joint.fromNode,
+    toNode: joint.toNode,
+    sectionIndex: getSectionIndex(draft),
     style: joint.fromTerminal.polarity,
     strokeWidth: JOINT_STROKE_WIDTH,
     points,

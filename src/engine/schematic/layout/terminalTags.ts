@@ -25,5 +25,6 @@ export function annotateTerminal(
   // On a side edge the tag extends away from the box's text. A fuse box has room inside.
   const direction = Math.sign(end.x - start.x) * (nodeKind === 'fuseBox' ? -1 : 1);
   tag.rect.x += (direction * (tag.rect.width - tag.rect.height)) / 2;
-  return [{ ...tag, polarity: terminal.polarity }];
+  tag.polarity = terminal.polarity;
+  return [tag];
 }
