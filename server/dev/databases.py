@@ -1,6 +1,5 @@
 """Creates databases on DATABASE_URL's server, for development, tests and benchmarks."""
 
-import os
 import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -8,13 +7,17 @@ from contextlib import contextmanager
 from sqlalchemy import Connection, exc, make_url, text
 
 from vanloom.database import create_database_engine
+from vanloom.settings import DatabaseSettings, DatabaseUrl, load_settings
 
-DEFAULT_DATABASE_URL = "postgresql://localhost:5432/vanloom"
 MAINTENANCE_DATABASE = "postgres"
 
 
+class LocalDatabaseSettings(DatabaseSettings):
+    database_url: DatabaseUrl = "postgresql://localhost:5432/vanloom"
+
+
 def get_database_url() -> str:
-    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+    return load_settings(LocalDatabaseSettings).database_url
 
 
 def create_database_if_missing(database_url: str) -> None:

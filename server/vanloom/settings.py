@@ -8,12 +8,13 @@ from pydantic_settings import BaseSettings
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres[\w+]*://.*/.+", repr=False)]
 Mailbox = Annotated[str, Field(pattern=r"^[^@\s]+@[^@\s]+$")]
 LogLevel = Literal["DEBUG", "INFO", "WARNING", "ERROR"]
 
 
 class DatabaseSettings(BaseSettings):
-    database_url: str = Field(pattern=r"^postgres", repr=False)
+    database_url: DatabaseUrl
 
 
 class Settings(DatabaseSettings):

@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 
 from tests.fakes.mailer import FakeMailer
@@ -63,3 +65,18 @@ def test_concurrent_workers_send_each_email_once(database, settings):
     run_concurrently(lambda _: send_pending_emails(database, settings, mailer), 4)
 
     assert sorted(message["Subject"] for message in mailer.messages) == subjects
+
+
+def test_run_ends_while_mail_server_keeps_timing_out(database, settings, time_machine):
+    with database.begin() as session:
+        for _ in range(10):
+            enqueue_sample_email(session)
+
+    def raise_timeout(_message):
+        advance_clock(time_machine, minutes=1)
+        raise TimeoutError
+
+    mailer = Mock(send=Mock(side_effect=raise_timeout))
+    send_pending_emails(database, settings, mailer)
+
+    assert mailer.send.call_count == 1

@@ -6,7 +6,7 @@ from tests.support.clock import advance_clock
 from tests.support.emails import RECIPIENT, enqueue_sample_email
 from tests.support.inbox import get_body
 from tests.support.rows import count_rows
-from tests.support.smtp_server import HOST, SmtpServer
+from tests.support.smtp_server import SmtpServer
 from vanloom.mail.delivery import send_pending_emails
 from vanloom.mail.models import OutboxEmail
 from vanloom.mail.smtp_mailer import SmtpMailer
@@ -79,7 +79,7 @@ def test_sends_nothing_to_server_with_untrusted_certificate(server, send_outbox)
 
 
 def test_keeps_email_when_server_does_not_respond(database, server, send_outbox):
-    with socket.create_server((HOST, server.settings.port)):
+    with socket.create_server((server.settings.host, server.settings.port)):
         send_outbox(timeout_seconds=0.1)
 
     assert count_rows(database, OutboxEmail) == 1

@@ -12,6 +12,10 @@ from tests.support.projects import (
 from tests.support.responses import list_invalid_fields
 
 
+def build_appliances(count):
+    return [build_appliance(id=f"appliance-{index}") for index in range(count)]
+
+
 def put_raw_body(client, content):
     return client.put(PROJECT_URL, content=content, headers={"Content-Type": "application/json"})
 
@@ -22,7 +26,8 @@ def put_raw_body(client, content):
         {"name": "x" * 60, "vanModel": ""},
         {"roofAreaM2": 0, "alternatorA": 55, "tripDays": 1, "offGridDays": 0},
         {"roofAreaM2": 12, "alternatorA": 400, "tripDays": 365, "offGridDays": 365},
-        {"appliances": [build_appliance(watts=5000, hoursPerDay=24)] * 200},
+        {"appliances": [build_appliance(watts=5000, hoursPerDay=24)]},
+        {"appliances": build_appliances(200)},
         {"measuredLengthsM": {"shortest": 0.1, "longest": 25}},
     ],
 )
@@ -42,7 +47,8 @@ def test_accepts_boundary_values(client, fields):
         ({"alternatorA": 54}, "alternatorA"),
         ({"tripDays": 366}, "tripDays"),
         ({"tripDays": 3, "offGridDays": 4}, "offGridDays"),
-        ({"appliances": [build_appliance()] * 201}, "appliances"),
+        ({"appliances": build_appliances(201)}, "appliances"),
+        ({"appliances": [build_appliance(id="duplicate")] * 2}, "appliances"),
         ({"appliances": [build_appliance(watts=5001)]}, "appliances.0.watts"),
         ({"appliances": [build_appliance(hoursPerDay=-1)]}, "appliances.0.hoursPerDay"),
         ({"measuredLengthsM": {"fridge": 25.1}}, "measuredLengthsM.fridge"),
@@ -79,12 +85,24 @@ def test_names_cause_of_unstorable_text(client, build_fields, text, expected_cau
     assert expected_cause in response.json()["message"]
 
 
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"cables": [build_cable(lengthM=0)] * 100},
+        {"measuredLengthsM": {f"run-{index}": 0 for index in range(100)}},
+    ],
+    ids=["list", "record"],
+)
+def test_stops_at_first_invalid_entry_of_large_collection(client, fields):
+    assert len(list_invalid_fields(put_project(client, **fields))) == 1
+
+
 def test_rejects_nul_in_path(client):
     assert list_invalid_fields(client.get("/projects/a%00b")) == ["project_id"]
 
 
 def test_names_exceeded_limit(client):
-    response = put_project(client, appliances=[build_appliance()] * 5000)
+    response = put_project(client, appliances=build_appliances(5000))
 
     assert "at most 200" in response.json()["message"]
 

@@ -6,10 +6,9 @@ import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
-from dev.ports import find_free_port
+from dev.ports import LOOPBACK_HOST, find_free_port
 from vanloom.mail.smtp_mailer import SmtpSettings
 
-HOST = "127.0.0.1"
 USERNAME = "vanloom"
 PASSWORD = "smtp-password"
 
@@ -24,9 +23,13 @@ class SmtpServer:
         ca_file = directory / "ca.pem"
         authority.cert_pem.write_to_path(ca_file)
         self._tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-        authority.issue_cert(HOST).configure_cert(self._tls_context)
+        authority.issue_cert(LOOPBACK_HOST).configure_cert(self._tls_context)
         self.settings = SmtpSettings(
-            host=HOST, port=find_free_port(), username=USERNAME, password=PASSWORD, ca_file=ca_file
+            host=LOOPBACK_HOST,
+            port=find_free_port(),
+            username=USERNAME,
+            password=PASSWORD,
+            ca_file=ca_file,
         )
 
     @contextmanager
@@ -37,7 +40,12 @@ class SmtpServer:
             "none": {"auth_require_tls": False},
         }[security]
         controller = Controller(
-            self, HOST, self.settings.port, authenticator=_authenticate, ready_timeout=30, **options
+            self,
+            LOOPBACK_HOST,
+            self.settings.port,
+            authenticator=_authenticate,
+            ready_timeout=30,
+            **options,
         )
         controller.start()
         try:

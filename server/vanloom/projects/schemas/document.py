@@ -1,17 +1,12 @@
 """Mirrors the app's src/engine/project/project.schema.ts."""
 
+from collections import Counter
 from typing import Annotated, Literal
 
 from pydantic import Field, ValidationInfo, field_validator
 
 from vanloom.projects.schemas.appliance import Appliance
-from vanloom.projects.schemas.fields import (
-    MAX_DERIVED_RECORD_COUNT,
-    MAX_LINE_COUNT,
-    CableLengthM,
-    Count,
-    DerivedText,
-)
+from vanloom.projects.schemas.fields import MAX_LINE_COUNT, CableLengthM, Count, DerivedRecord
 from vanloom.projects.schemas.part_choices import PartChoices
 from vanloom.schemas import Identifier, Name, Schema, TextConstraints
 
@@ -49,16 +44,10 @@ class ProjectDocument(Schema):
     monitor_tier: Literal["shunt", "compact", "touchscreen"]
     appliances: list[Appliance] = Field(default_factory=list, max_length=MAX_APPLIANCE_COUNT)
     cart_overrides: list[CartOverride] = Field(default_factory=list, max_length=MAX_LINE_COUNT)
-    measured_lengths_m: dict[DerivedText, CableLengthM] = Field(
-        default_factory=dict, max_length=MAX_DERIVED_RECORD_COUNT
-    )
-    layout_positions: dict[DerivedText, LayoutPosition] = Field(
-        default_factory=dict, max_length=MAX_DERIVED_RECORD_COUNT
-    )
+    measured_lengths_m: DerivedRecord[CableLengthM] = Field(default_factory=dict)
+    layout_positions: DerivedRecord[LayoutPosition] = Field(default_factory=dict)
     part_choices: PartChoices = Field(default_factory=PartChoices)
-    completed_steps: dict[DerivedText, StepFingerprint] = Field(
-        default_factory=dict, max_length=MAX_DERIVED_RECORD_COUNT
-    )
+    completed_steps: DerivedRecord[StepFingerprint] = Field(default_factory=dict)
 
     @field_validator("off_grid_days")
     @classmethod
@@ -67,3 +56,11 @@ class ProjectDocument(Schema):
         if off_grid_days > trip_days:
             raise ValueError(f"must not exceed tripDays ({trip_days}), got {off_grid_days}")
         return off_grid_days
+
+    @field_validator("appliances")
+    @classmethod
+    def check_unique_ids(cls, appliances: list[Appliance]) -> list[Appliance]:
+        for appliance_id, count in Counter(appliance.id for appliance in appliances).items():
+            if count > 1:
+                raise ValueError(f"ids must be unique, got {appliance_id!r} {count} times")
+        return appliances

@@ -1,6 +1,7 @@
 """The request and response bodies of the project endpoints."""
 
 from datetime import datetime
+from typing import Annotated
 
 from pydantic import Field, ValidationInfo, field_validator
 
@@ -8,7 +9,7 @@ from vanloom.database import get_utc_now
 from vanloom.errors import ErrorResponse
 from vanloom.projects.schemas.document import ProjectDocument
 from vanloom.projects.schemas.fields import (
-    MAX_DERIVED_RECORD_COUNT,
+    DERIVED_COLLECTION_LIMIT,
     MAX_INT32,
     MAX_LINE_COUNT,
     Count,
@@ -28,7 +29,7 @@ class ProjectRequest(ProjectDocument):
     """Repeating the last accepted value returns the stored project and writes nothing."""
     updated_at: Timestamp = Field(default_factory=get_utc_now)
     sizing: Sizing | None = None
-    cables: list[Cable] = Field(default_factory=list, max_length=MAX_DERIVED_RECORD_COUNT)
+    cables: Annotated[list[Cable], DERIVED_COLLECTION_LIMIT] = Field(default_factory=list)
     cart_lines: list[CartLine] = Field(default_factory=list, max_length=MAX_LINE_COUNT)
 
     @field_validator("base_version")
