@@ -9,7 +9,13 @@ import {
   PROPERTY_OPTIONS,
 } from '../testing/arbitraries';
 import { buildKettle, buildProject, buildStandardAppliance } from '../testing/buildProject';
-import { buildPlan, buildProjectCart, listCodes, payForCart } from '../testing/planHelpers';
+import {
+  buildCatalogue,
+  buildPlan,
+  buildProjectCart,
+  listCodes,
+  payForCart,
+} from '../testing/planHelpers';
 import { testCatalogue } from '../testing/testCatalogue';
 import { findSavings } from './findSavings';
 
@@ -120,6 +126,15 @@ describe('findSavings', () => {
     expect(findSavings(buildProject({ appliances, systemTier: 'budget' }), testCatalogue)).toEqual(
       [],
     );
+  });
+
+  it('offers a higher tier when it costs less', () => {
+    const project = buildProject({ systemTier: 'budget' });
+    const catalogue = buildCatalogue(({ category }) =>
+      category === 'busbar' ? { unitPricePence: 50_000 } : {},
+    );
+
+    expect(findSavings(project, catalogue).map(({ id }) => id)).toContain('systemTier:premium');
   });
 
   it('offers nothing once everything is paid for', () => {

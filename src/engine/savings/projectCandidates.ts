@@ -1,7 +1,7 @@
 import { MAX_AUTONOMY_DAYS } from '../components/battery/bankRequirement';
 import { formatCount } from '../format';
 import { SYSTEM_TIER_LABELS } from '../project/labels';
-import { SYSTEM_TIERS, type Project } from '../project/project.schema';
+import { SYSTEM_TIERS, type Project, type SystemTier } from '../project/project.schema';
 import type { SavingCandidate } from './saving.types';
 
 const GAS_COOKING: SavingCandidate = {
@@ -19,21 +19,24 @@ const PHONE_MONITOR: SavingCandidate = {
   changes: [{ kind: 'monitorTier', monitorTier: 'shunt' }],
 };
 
+const TIER_TRADE_OFFS: Record<SystemTier, string> = {
+  budget: 'It runs the same appliances, with simpler parts and more separate pieces to wire.',
+  premium: 'It runs the same appliances, on batteries with their protection built in.',
+  topspec: 'It runs the same appliances, but its batteries have no heater and need a separate BMS.',
+};
+
 /** Lists single changes to the answers and tiers. */
 export function listProjectCandidates(project: Project): SavingCandidate[] {
   const candidates: SavingCandidate[] = [];
   if (project.cooking === 'induction') candidates.push(GAS_COOKING);
   if (project.monitorTier !== 'shunt') candidates.push(PHONE_MONITOR);
 
-  const systemTier = SYSTEM_TIERS[SYSTEM_TIERS.indexOf(project.systemTier) - 1];
-  if (systemTier) {
+  // A higher tier can cost less, for example where Lynx units replace high-current busbars.
+  for (const systemTier of SYSTEM_TIERS.filter((tier) => tier !== project.systemTier)) {
     candidates.push({
-      id: 'lowerTier',
+      id: `systemTier:${systemTier}`,
       title: `Switch to the ${SYSTEM_TIER_LABELS[systemTier]} system`,
-      tradeOff:
-        systemTier === 'budget'
-          ? 'It runs the same appliances, with simpler parts and more separate pieces to wire.'
-          : 'It runs the same appliances, but without a separate BMS to control the chargers.',
+      tradeOff: TIER_TRADE_OFFS[systemTier],
       changes: [{ kind: 'systemTier', systemTier }],
     });
   }
