@@ -74,6 +74,17 @@ test('an owned battery that cannot run a kettle gets an error that one tap fixes
   await expect(page.getByText('Cables, fuses and parts all match up')).toBeVisible();
 });
 
+test('scrolls to the error that an unsafe choice causes', async ({ page }) => {
+  await openProjectScreen(page, 'system', { alternatorA: 90 });
+
+  await getButton(page, /^DC-DC charger \d+ A/).click();
+  await getButton(page, 'Choose another').click();
+  await page.getByRole('radio', { name: 'Orion XS 12/12-70A' }).click();
+  await getButton(page, 'Use it anyway').click();
+
+  await expect(page.getByRole('alert').filter({ hasText: 'alternator' })).toBeInViewport();
+});
+
 test('a chosen battery replaces the recommended one on the shopping list', async ({ page }) => {
   await openProjectScreen(page, 'system');
 

@@ -71,7 +71,7 @@ export function ApplianceForm({ project, appliance }: ApplianceFormProps): React
       header={
         <ScreenHeader
           variant="modal"
-          title={appliance?.name ?? 'Add custom appliance'}
+          title={appliance?.name ?? 'Custom appliance'}
           trailing={deleteButton}
         />
       }

@@ -48,6 +48,8 @@ export function OwnedPartScreen({
     choice?.source === 'custom'
       ? undefined
       : components.find((component) => component.role === role);
+  const hasUnorderedUnits =
+    catalogueComponent && catalogueComponent.orderedQty < catalogueComponent.qty;
   const { control, handleSubmit } = useForm<OwnedPartInput, unknown, OwnedPartOutput>({
     resolver: zodResolver(createOwnedPartSchema(role)),
     defaultValues: createOwnedPartInput(
@@ -94,7 +96,7 @@ export function OwnedPartScreen({
         <BottomBar>
           <Button
             label="Plan around it"
-            disabled={source === 'catalogue' && !catalogueComponent}
+            disabled={source === 'catalogue' && !hasUnorderedUnits}
             onPress={handleSubmit(savePart)}
           />
         </BottomBar>

@@ -27,6 +27,7 @@ interface ResultsListProps {
 export function ResultsList({ project, onSelectComponent }: ResultsListProps): ReactElement {
   const plan = usePlan(project);
   const savings = useSavings(project);
+  const errors = plan.diagnostics.filter(({ severity }) => severity === 'error');
 
   function renderComponent({
     item: component,
@@ -41,9 +42,7 @@ export function ResultsList({ project, onSelectComponent }: ResultsListProps): R
         </CardSegment>
       );
     }
-    const hasError = plan.diagnostics.some(
-      ({ severity, role }) => severity === 'error' && role === component.role,
-    );
+    const hasError = errors.some(({ role }) => role === component.role);
     return (
       <View style={styles.block}>
         <ComponentCard component={component} hasError={hasError} onPress={selectComponent} />
@@ -61,6 +60,8 @@ export function ResultsList({ project, onSelectComponent }: ResultsListProps): R
 
   return (
     <SectionList
+      // The key resets the scroll offset, which brings a new error into view.
+      key={errors.length}
       sections={buildComponentSections(plan.components)}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}

@@ -22,44 +22,47 @@ export function SavingRow({
   const { title, tradeOff, applianceId, effects, changes } = saving;
   const amount = formatPence(saving.savingPence);
 
+  function applySaving(): void {
+    updateProjectWithUndo(
+      projectId,
+      (project) => applyChanges(project, changes),
+      `You’ve saved ${amount}.`,
+    );
+  }
+
   return (
     <View role="group" aria-label={title} style={styles.row}>
-      <IconTile icon={applianceId ? getApplianceIcon(applianceId) : 'pricetag-outline'} />
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="secondary">
-          {tradeOff}
-        </AppText>
+      <View style={layout.row}>
+        <IconTile icon={applianceId ? getApplianceIcon(applianceId) : 'pricetag-outline'} />
+        <View style={layout.fill}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="title" color="success">
+            Save {amount}
+          </AppText>
+        </View>
+      </View>
+      <AppText variant="caption" color="secondary">
+        {tradeOff}
+      </AppText>
+      <View style={layout.row}>
         <View style={styles.effects}>
           {effects.map((effect) => (
             <Badge key={effect} label={effect} tone="neutral" />
           ))}
         </View>
-        <View style={layout.rowBetween}>
-          <AppText variant="title" color="success">
-            Save {amount}
-          </AppText>
-          <Button
-            label="Apply"
-            aria-label={`Apply: ${title}`}
-            variant="secondary"
-            size="compact"
-            onPress={() =>
-              updateProjectWithUndo(
-                projectId,
-                (project) => applyChanges(project, changes),
-                `You’ve saved ${amount}.`,
-              )
-            }
-          />
-        </View>
+        <Button
+          label="Apply"
+          aria-label={`Apply: ${title}`}
+          variant="secondary"
+          size="compact"
+          onPress={applySaving}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  texts: { flex: 1, gap: spacing.xs },
-  effects: { ...layout.wrap, gap: spacing.xs },
+  row: { gap: spacing.sm, paddingVertical: spacing.lg },
+  effects: { ...layout.wrap, flex: 1, gap: spacing.xs },
 });

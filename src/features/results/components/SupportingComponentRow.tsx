@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PlanComponent } from '@/engine/components/component.types';
-import { sizes, spacing } from '@/lib/theme';
+import { layout, sizes, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { PressableScale } from '@/shared/components/PressableScale';
@@ -25,24 +25,23 @@ export function SupportingComponentRow({
 
   return (
     <PressableScale role="button" pressedScale={0.985} onPress={onPress} style={styles.row}>
-      <ProductImage item={item} size={sizes.touchTarget} />
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong">{formatItemName(component)}</AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={3}>
-          {reason}
-        </AppText>
-        {rating && <RatingMeter rating={rating} />}
-        <OwnershipBadge component={component} />
-      </View>
-      <View style={styles.chevron}>
+      <View style={layout.row}>
+        <ProductImage item={item} size={sizes.touchTarget} />
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">{formatItemName(component)}</AppText>
+          <OwnershipBadge component={component} />
+        </View>
         <Icon name="chevron-forward" size={16} color="muted" />
       </View>
+      <AppText variant="caption" color="secondary">
+        {reason}
+      </AppText>
+      {rating && <RatingMeter rating={rating} />}
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  texts: { flex: 1, gap: spacing.xs + spacing.xxs },
-  chevron: { paddingTop: spacing.xxs },
+  row: { gap: spacing.sm, paddingVertical: spacing.md },
+  texts: { flex: 1, gap: spacing.xs },
 });

@@ -9,6 +9,8 @@ import { createPaidOverrides } from '@/testing/cartProjects';
 import { pressButton } from '@/testing/interactions';
 import { renderProjectScreen } from '@/testing/renderProjectScreen';
 
+jest.useFakeTimers();
+
 const CHECKS_PASSED_MESSAGE = 'Cables, fuses and parts all match up';
 
 function renderWithInadequateBattery() {

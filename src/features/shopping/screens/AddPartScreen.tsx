@@ -70,6 +70,8 @@ export function AddPartScreen({ project }: { project: Project }): ReactElement {
         />
       </View>
       <FlatList
+        // The key resets the scroll offset for new results.
+        key={`${department}:${query}`}
         data={results}
         keyExtractor={({ sku }) => sku}
         windowSize={5}

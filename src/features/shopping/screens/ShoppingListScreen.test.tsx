@@ -8,6 +8,8 @@ import { createPaidOverrides, createSingleLineOverrides } from '@/testing/cartPr
 import { pressButton } from '@/testing/interactions';
 import { renderProjectScreen } from '@/testing/renderProjectScreen';
 
+jest.useFakeTimers();
+
 const ISOLATOR_SKU = 'VBS127010010';
 const RCD_SKU = 'VL-CONSUMER-UNIT-2';
 
