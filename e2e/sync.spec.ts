@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { LIMITS } from '@/engine/project/limits';
+import { buildAppliance } from '@/engine/testing/buildProject';
+
 import type { Account } from './support/auth';
 import { seedProject } from './support/projects';
 import {
@@ -196,4 +199,20 @@ test('a project that the server rejects is marked and blocks no other', async ({
 
   await expect(getVisibleText(page, 'Not synced')).toBeVisible();
   await expectServerTiers(page, account, { 'Ski van': 'budget', Valid: 'premium' });
+});
+
+test('the largest valid project syncs', async ({ page }) => {
+  const appliances = Array.from({ length: LIMITS.applianceCount.max }, (_, index) =>
+    buildAppliance({
+      id: `custom-${index}`,
+      name: '電'.repeat(LIMITS.nameLength.max),
+      kind: 'DC',
+      watts: 60,
+      qty: LIMITS.applianceQty.max,
+    }),
+  );
+
+  const { account } = await openSyncedProject(page, { appliances });
+
+  expect(await listServerProjects(page, account)).toMatchObject([{ appliances }]);
 });

@@ -1,6 +1,6 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-/** Android's default is 6 MB, and 200 projects of 200 appliances take about 12 MB. */
+/** Android's default is 6 MB, and 200 projects of 200 appliances take 11 to 22 MB. */
 const DATABASE_SIZE_MB = 50;
 
 module.exports = function withAsyncStorageSize(appConfig) {

@@ -49,6 +49,14 @@ describe('putProject', () => {
     expect(await api.putProject(write, 2)).toEqual({ status: 'rejected', rejection });
   });
 
+  it('repeats an oversized write without its plan', async () => {
+    const requests = mockHttpResponse(413, { code: 'body_too_large', message: '' });
+
+    await api.putProject(write, 2);
+
+    expect(requests.map(({ data }) => 'cables' in JSON.parse(data))).toEqual([true, false]);
+  });
+
   it.each([401, 429, 503])('rejects on a %i, so that the write is repeated', async (status) => {
     mockHttpResponse(status, { code: 'any', message: '' });
 

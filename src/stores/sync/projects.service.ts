@@ -5,9 +5,8 @@ import { ApiError } from '@/lib/apiError';
 import type { ProjectListResponse, ProjectRequest, ProjectResponse } from '@/lib/generated/api';
 import { httpClient } from '@/lib/httpClient';
 
-import { getCatalogue } from '../catalogueStore';
-import { getCart, getPlan } from '../planCache';
-import type { PendingWrite, Revision } from '../records/projectRecord.schema';
+import type { Revision } from '../records/projectRecord.schema';
+import { buildPlanFields } from './buildPlanFields';
 import type { ProjectApi, ServerState, WriteResult } from './projectApi';
 
 /** Statuses that say nothing about the project, so that the same write can succeed later. */
@@ -17,17 +16,10 @@ const RETRYABLE_STATUSES: (number | null)[] = [
   HttpStatusCode.TooManyRequests,
 ];
 
+const INVALID_BODY_CODES = ['body_too_large', 'validation_failed'];
+
 function getProjectPath(projectId: string): string {
   return `/projects/${encodeURIComponent(projectId)}`;
-}
-
-function buildRequestBody(
-  { project, ...write }: PendingWrite,
-  baseVersion: number,
-): ProjectRequest {
-  const { sizing, cables } = getPlan(project, getCatalogue());
-  const cartLines = getCart(project, getCatalogue()).lines.map(({ sku, qty }) => ({ sku, qty }));
-  return { ...project, ...write, baseVersion, sizing, cables, cartLines };
 }
 
 function parseServerCopy(response: ProjectResponse): Revision {
@@ -82,6 +74,17 @@ export function createProjectApi(
     });
   }
 
+  async function sendProject(projectId: string, body: ProjectRequest): Promise<WriteResult> {
+    try {
+      const { data } = await httpClient.put<ProjectResponse>(getProjectPath(projectId), body, {
+        headers,
+      });
+      return { status: 'accepted', serverCopy: parseServerCopy(data) };
+    } catch (error) {
+      return convertWriteError(error);
+    }
+  }
+
   return {
     async listProjects(): Promise<ServerState> {
       const { data } = await httpClient.get<ProjectListResponse>('/projects', { headers });
@@ -104,15 +107,13 @@ export function createProjectApi(
       }
     },
 
-    async putProject(write, baseVersion): Promise<WriteResult> {
-      const path = getProjectPath(write.project.id);
-      const body = buildRequestBody(write, baseVersion);
-      try {
-        const { data } = await httpClient.put<ProjectResponse>(path, body, { headers });
-        return { status: 'accepted', serverCopy: parseServerCopy(data) };
-      } catch (error) {
-        return convertWriteError(error);
-      }
+    async putProject({ project, ...write }, baseVersion): Promise<WriteResult> {
+      const body = { ...project, ...write, baseVersion };
+      const result = await sendProject(project.id, { ...body, ...buildPlanFields(project) });
+      // A valid project's plan can exceed the request limits. The builder's inputs must still sync.
+      const mayBePlanFault =
+        result.status === 'rejected' && INVALID_BODY_CODES.includes(result.rejection.code);
+      return mayBePlanFault ? sendProject(project.id, body) : result;
     },
 
     async deleteProject(projectId, baseVersion): Promise<WriteResult> {
