@@ -19,6 +19,7 @@ test('account: signed in, offline and deletion', async ({ page, context }) => {
   await captureScreen(page, 'account');
 
   await context.setOffline(true);
+  await expect(getVisibleText(page, 'Offline · saved on this phone')).toBeVisible();
   await captureScreen(page, 'account-offline');
 
   await page.getByRole('button', { name: 'Request data deletion' }).click();

@@ -17,7 +17,7 @@ export const SYNC_NOTICE_DISPLAYS: Record<SyncNotice, SyncNoticeDisplay> = {
     badge: 'Kept for you',
     title: 'We kept both versions',
     message:
-      'Two devices changed the same build, and this is the earlier version. Delete it if you don’t need it.',
+      'Two devices changed the same build, so this copy holds one device’s changes. Delete it if you don’t need it.',
   },
   recoveredCopy: {
     badge: 'Recovered',

@@ -1,43 +1,33 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatCount } from '@/engine/format';
-import { colors, layout, radii, spacing } from '@/lib/theme';
+import { layout } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
+import { IconTile } from '@/shared/components/IconTile';
 import { useRecordSelector } from '@/stores/projectStore';
-
-const AVATAR_SIZE = 56;
 
 export function ProfileCard({ email }: { email: string }): ReactElement {
   const projectCount = useRecordSelector((records) => records.length);
 
   return (
-    <Card variant="highlighted" style={layout.row}>
-      <View aria-hidden style={styles.avatar}>
-        <AppText variant="figure">{email.charAt(0).toUpperCase()}</AppText>
+    <Card variant="highlighted">
+      <View style={layout.row}>
+        <IconTile icon="person" tone="solid" size="large" />
+        <View style={layout.fill}>
+          <AppText variant="title">You’re signed in</AppText>
+          <AppText variant="caption" color="muted">
+            {projectCount > 0 ? formatCount(projectCount, 'build') : 'No builds yet'}
+          </AppText>
+        </View>
       </View>
-      <View style={styles.texts}>
-        <AppText variant="label" color="accent">
-          Signed in as
+      <View>
+        <AppText variant="label" color="muted">
+          Email
         </AppText>
         <AppText variant="bodyStrong">{email}</AppText>
-        <AppText variant="caption" color="muted">
-          {projectCount > 0 ? formatCount(projectCount, 'build') : 'No builds yet'}
-        </AppText>
       </View>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  avatar: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.card,
-    backgroundColor: colors.accent,
-  },
-  texts: { flex: 1, gap: spacing.xxs },
-});

@@ -44,16 +44,14 @@ export function CodeField({ code, isInvalid, isDisabled, onChange }: CodeFieldPr
           </View>
         ))}
       </View>
-      {/* No `maxLength`: it would truncate pasted text before the code is extracted. */}
+      {/* `maxLength` would truncate a pasted sentence; `caretHidden` disables paste on Android. */}
       <TextInput
         aria-label="Six-digit code"
         value={code}
         editable={!isDisabled}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
-        selectionColor={colors.transparent}
         onChangeText={(text) => onChange(extractCode(text, code))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -80,6 +78,6 @@ const styles = StyleSheet.create({
   invalid: { borderColor: tones.error.foreground },
   disabled: { borderColor: colors.recessed, backgroundColor: colors.recessed },
   caret: { width: 2, height: 26, borderRadius: radii.pill, backgroundColor: colors.text },
-  // The text is hidden by colour, because iOS sends no touches to a view with zero opacity.
-  input: { color: colors.transparent, outlineStyle: 'solid', outlineWidth: 0 },
+  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  input: { opacity: 0.02, color: colors.transparent, outlineStyle: 'solid', outlineWidth: 0 },
 });
