@@ -11,8 +11,14 @@ from tests.support.projects import build_cable, put_project
 from tests.support.users import build_auth_headers, create_user
 from vanloom.app import Adapters, create_app
 from vanloom.database import Base
+from vanloom.logging_config import configure_logging
 from vanloom.migration import migrate_database
 from vanloom.settings import Settings
+
+
+@pytest.fixture(autouse=True)
+def reset_logging():
+    configure_logging("WARNING")
 
 
 @pytest.fixture(scope="session")

@@ -3,6 +3,7 @@ from unittest.mock import Mock
 import pytest
 
 from tests.fakes.mailer import FakeMailer
+from tests.support.clock import advance_clock
 from tests.support.concurrency import run_concurrently
 from tests.support.emails import RECIPIENT, enqueue_sample_email
 from tests.support.inbox import get_body

@@ -1,8 +1,6 @@
 import json
-import logging
 
 import pytest
-import structlog
 
 from tests.support.projects import PROJECT_URL
 from tests.support.responses import get_error
@@ -11,13 +9,11 @@ from vanloom.logging_config import configure_logging
 
 
 @pytest.fixture
-def log_path(tmp_path, monkeypatch):
-    monkeypatch.setattr(logging.root, "handlers", [])
+def log_path(tmp_path):
     path = tmp_path / "log.jsonl"
     with path.open("w") as stream:
         configure_logging("INFO", stream)
         yield path
-    structlog.reset_defaults()
 
 
 @pytest.fixture
