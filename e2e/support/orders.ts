@@ -6,7 +6,7 @@ import type { OrderResponse, QuoteRequest } from '@/lib/generated/api';
 import { FUSE_SKU, TEST_ADDRESS } from '@/testing/buildOrder';
 
 import type { Account } from './auth';
-import { API_URL } from './environment';
+import { API_URL, APP_URL } from './environment';
 
 export const ACCEPTED_CARD_NUMBER = '4242424242424242';
 export const DECLINED_CARD_NUMBER = '4000000000000002';
@@ -35,6 +35,7 @@ export async function createPendingOrder(
   return postJson(page, account, '/orders', {
     ...request,
     address: TEST_ADDRESS,
+    returnUrl: `${APP_URL}/payment-return`,
     expectedTotalPence,
   });
 }
@@ -45,7 +46,10 @@ export async function createPaidOrder(
   quoteRequest: QuoteRequest,
 ): Promise<OrderResponse> {
   const order = await createPendingOrder(page, account, quoteRequest);
-  await page.request.post(order.paymentUrl!, { form: { cardNumber: ACCEPTED_CARD_NUMBER } });
+  await page.request.post(order.paymentUrl!, {
+    form: { cardNumber: ACCEPTED_CARD_NUMBER },
+    maxRedirects: 0,
+  });
   return postJson(page, account, `/orders/${order.id}/charge`);
 }
 
