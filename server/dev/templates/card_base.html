@@ -10,7 +10,7 @@
     {% endfor %}
     <style>
       .amount { font-size: clamp(2.25rem, 12vw, 3.25rem); font-weight: 700; letter-spacing: -0.03em; line-height: 1.1; }
-      .test-card { width: 100%; min-height: 48px; padding: 0 12px; border: 0; border-radius: 14px; background: var(--background); font: inherit; color: inherit; cursor: pointer; }
+      .test-card { width: 100%; min-height: 48px; padding: 0 12px; border: 0; border-radius: 14px; background: var(--background); font: inherit; font-size: clamp(0.6875rem, 3.5vw, 0.9375rem); color: inherit; cursor: pointer; }
       .test-card:hover, .test-card:active { background: var(--accent-tint); }
     </style>
   </head>

@@ -17,6 +17,7 @@ from tests.support.orders import (
     ship_order,
 )
 from tests.support.projects import build_cable, put_project
+from vanloom.accounts.deletion import erase_deleted_accounts
 
 
 @pytest.fixture
@@ -138,3 +139,16 @@ def test_unknown_order_is_an_error_page(staff_browser):
 
     assert response.status_code == 404
     assert "<h1>Page not found</h1>" in response.text
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_text"), [("?status=all", "Deleted account"), ("/{id}", "Erased at")]
+)
+def test_shows_the_order_of_an_erased_account(
+    staff_browser, buyer, database, gateway, order, path, expected_text
+):
+    refund_order(database, gateway, order)
+    buyer.post("/account/deletion")
+    erase_deleted_accounts(database)
+
+    assert expected_text in staff_browser.get(f"/orders{path.format(**order)}").text

@@ -196,7 +196,7 @@ legend {
 
 .search {
   position: relative;
-  flex: 4 1 180px;
+  flex: 4 1 160px;
 }
 
 .search .icon {

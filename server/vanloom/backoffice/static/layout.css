@@ -147,7 +147,7 @@
 .hero {
   padding: 56px 24px 0;
   background: radial-gradient(
-    circle at 76% 76px,
+    circle at 73% 76px,
     var(--accent) 44px,
     var(--highlight) 45px 70px,
     transparent 71px

@@ -1,4 +1,4 @@
-<form method="post" action="{{ product_path }}" class="card stack" autocomplete="off">
+<form id="price-form" method="post" action="{{ product_path }}" class="card stack" autocomplete="off">
   {{ ui.csrf_field() }}
   <input type="hidden" name="original_stock" value="{{ form.original_stock }}">
   <input type="hidden" name="original_pricing" value="{{ form.original_pricing }}">
@@ -21,3 +21,4 @@
   {% endfor %}
   <button class="button primary">Save changes</button>
 </form>
+<script src="{{ root }}/static/unsaved_changes.js"></script>

@@ -33,7 +33,7 @@
           {% endfor %}
           {% if kit.cables %}
           <tr>
-            <td><strong>{{ kit_names[order.kit_option] }}</strong><p class="caption">Cables: {{ order.kit_cable_count }}</p></td>
+            <td><strong>{{ kit_names[order.kit_option] }}</strong><p class="caption">{{ order.kit_cable_count }} {{ "cable" if order.kit_cable_count == 1 else "cables" }}</p></td>
             <td class="wide-only"></td>
             <td class="end">{{ totals.kit_pence | pence }}</td>
           </tr>

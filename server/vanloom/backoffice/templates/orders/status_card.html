@@ -6,7 +6,7 @@
       <h2>{{ appearance.headline }}</h2>
       <p class="secondary">{{ order.project_name }}</p>
     </div>
-    {{ orders.status_badge(order) }}
+    <span class="wide-only">{{ orders.status_badge(order) }}</span>
   </div>
   {% if order.paid_at %}
   <ol class="steps">
