@@ -17,7 +17,8 @@ export function TierGuideSheet({ visible, onClose }: TierGuideSheetProps): React
   return (
     <Sheet visible={visible} title="Compare tiers" onClose={onClose}>
       <AppText color="secondary">
-        Every tier is sized for your appliances and gets the same safety checks.
+        Every tier is sized for your appliances and gets the same safety checks. A higher tier can
+        cost less when one of its parts does the job of several.
       </AppText>
       <SectionLabel label="System" />
       <ListCard>

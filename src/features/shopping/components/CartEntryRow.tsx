@@ -6,7 +6,7 @@ import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { ProductImage } from '@/shared/components/ProductImage';
 
-import { setLineQuantity } from '../utils/cartActions';
+import { changeLineQuantity } from '../utils/cartActions';
 import type { CartEntry } from '../utils/cartSections';
 import { describeProtection } from '../utils/cartText';
 import { PayableLineRow } from './PayableLineRow';
@@ -20,7 +20,7 @@ export function CartEntryRow({
   projectId,
   entry: { status, line },
 }: CartEntryRowProps): ReactElement {
-  const { sku, item, plannedQty, orderedQty } = line;
+  const { item, plannedQty, orderedQty } = line;
   const image = <ProductImage item={item} size={sizes.touchTarget} />;
 
   switch (status) {
@@ -46,7 +46,7 @@ export function CartEntryRow({
               aria-label={`Put back ${item.name}`}
               variant="secondary"
               size="compact"
-              onPress={() => setLineQuantity(projectId, sku, plannedQty - orderedQty)}
+              onPress={() => changeLineQuantity(projectId, line, plannedQty - orderedQty)}
             />
           }
         />

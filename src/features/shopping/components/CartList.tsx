@@ -9,7 +9,7 @@ import { CardSegment } from '@/shared/components/CardSegment';
 import { Icon } from '@/shared/components/Icon';
 import { ListSectionHeader } from '@/shared/components/ListSectionHeader';
 
-import { removeLine } from '../utils/cartActions';
+import { changeLineQuantity } from '../utils/cartActions';
 import { buildCartSections, type CartEntry } from '../utils/cartSections';
 import { CartEntryRow } from './CartEntryRow';
 
@@ -46,7 +46,7 @@ export function CartList({ projectId, cart, header, footer }: CartListProps): Re
   // A row unlocks scrolling only when its spring ends, so it must not unmount any earlier.
   function removeSwipedLine(sku: string): void {
     const line = cart.lines.find((candidate) => candidate.sku === sku);
-    if (line) removeLine(projectId, line);
+    if (line) changeLineQuantity(projectId, line, 0);
   }
 
   return (

@@ -18,7 +18,7 @@ import { StockBadge } from '@/shared/components/StockBadge';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 
 import { quantityFormSchema } from '../schemas/quantityForm.schema';
-import { removeLine, setLineQuantity } from '../utils/cartActions';
+import { changeLineQuantity } from '../utils/cartActions';
 import { formatUnitPrice } from '../utils/cartText';
 import { BulkPrices } from './BulkPrices';
 
@@ -39,8 +39,7 @@ export function QuantityForm({
   const typedQty = quantityFormSchema.safeParse(useWatch({ control })).data?.qty;
 
   function saveQuantity({ qty }: { qty: number }): void {
-    if (qty === 0) removeLine(projectId, line);
-    else setLineQuantity(projectId, line.sku, qty);
+    changeLineQuantity(projectId, line, qty);
     guard.allowLeaving();
     navigation.goBack();
   }

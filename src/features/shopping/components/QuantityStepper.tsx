@@ -4,7 +4,7 @@ import type { CartLine } from '@/engine/pricing/cart.types';
 import { LIMITS } from '@/engine/project/limits';
 import { Stepper } from '@/shared/components/Stepper';
 
-import { removeLine, setLineQuantity } from '../utils/cartActions';
+import { changeLineQuantity } from '../utils/cartActions';
 
 export function QuantityStepper({
   projectId,
@@ -13,7 +13,7 @@ export function QuantityStepper({
   projectId: string;
   line: CartLine;
 }): ReactElement {
-  const { sku, qty, item } = line;
+  const { qty, item } = line;
   const isLastUnit = qty <= LIMITS.lineQty.min;
 
   return (
@@ -22,10 +22,8 @@ export function QuantityStepper({
       valueText={String(qty)}
       removeLabel={isLastUnit ? `Remove ${item.name}` : undefined}
       canIncrease={qty < LIMITS.lineQty.max}
-      onDecrease={() =>
-        isLastUnit ? removeLine(projectId, line) : setLineQuantity(projectId, sku, qty - 1)
-      }
-      onIncrease={() => setLineQuantity(projectId, sku, qty + 1)}
+      onDecrease={() => changeLineQuantity(projectId, line, qty - 1)}
+      onIncrease={() => changeLineQuantity(projectId, line, qty + 1)}
     />
   );
 }

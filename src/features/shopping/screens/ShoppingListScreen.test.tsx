@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
-import { buildKettle } from '@/engine/testing/buildProject';
+import { buildAppliance, buildKettle } from '@/engine/testing/buildProject';
 import { buildProjectCart } from '@/engine/testing/planHelpers';
 import { FUSE_SKU } from '@/testing/buildOrder';
 import { createPaidOverrides, createSingleLineOverrides } from '@/testing/cartProjects';
@@ -49,6 +49,24 @@ describe('ShoppingListScreen', () => {
       expect(screen.getByText(/^Removed .+\. It protects .+\.$/)).toBeOnTheScreen();
     },
   );
+
+  it('says what a fuse protects when its quantity falls below the plan', async () => {
+    const appliances = [
+      buildAppliance({ id: 'a', name: 'Pump', circuitFuseA: 10 }),
+      buildAppliance({ id: 'b', name: 'Fan', circuitFuseA: 10 }),
+    ];
+    const { cartOverrides = [] } = createSingleLineOverrides(FUSE_SKU, 0);
+    await renderProjectScreen('ShoppingList', {
+      appliances,
+      cartOverrides: cartOverrides.filter(({ sku }) => sku !== FUSE_SKU),
+    });
+
+    await pressButton('Decrease quantity of ATOF blade fuse 10A');
+
+    expect(
+      screen.getByText(/^Your plan needs more of this part\. It protects .*pump/i),
+    ).toBeOnTheScreen();
+  });
 
   it('restores a removed line on Undo', async () => {
     await renderSingleLine(ISOLATOR_SKU, 1);

@@ -19,7 +19,7 @@ function bindCart(edit: (project: Project, cart: Cart) => Project): (project: Pr
   return (project) => edit(project, getCart(project, getCatalogue()));
 }
 
-export function setLineQuantity(projectId: string, sku: string, qty: number): void {
+function setLineQuantity(projectId: string, sku: string, qty: number): void {
   updateProject(
     projectId,
     bindCart((project, cart) => setCartQuantity(project, cart, sku, qty)),
@@ -33,10 +33,21 @@ export function addLine(projectId: string, sku: string): void {
   );
 }
 
-export function removeLine(projectId: string, line: CartLine): void {
-  setLineQuantity(projectId, line.sku, 0);
+/** Returns null for a change that needs no notice. */
+function describeReduction(line: CartLine, qty: number): string | null {
+  const protection = describeProtection(line);
+  if (qty === 0) return `Removed ${line.item.name}. ${protection ?? ''}`.trim();
+  const isBelowPlan = qty < line.qty && qty + line.orderedQty < line.plannedQty;
+  return protection && isBelowPlan ? `Your plan needs more of this part. ${protection}` : null;
+}
+
+/** A `qty` of 0 removes the line. A removal, or a shortfall of a protective part, offers Undo. */
+export function changeLineQuantity(projectId: string, line: CartLine, qty: number): void {
+  setLineQuantity(projectId, line.sku, qty);
+  const message = describeReduction(line, qty);
+  if (!message) return;
   showToast({
-    message: `Removed ${line.item.name}. ${describeProtection(line) ?? ''}`.trim(),
+    message,
     action: { label: 'Undo', onPress: () => setLineQuantity(projectId, line.sku, line.qty) },
   });
 }
