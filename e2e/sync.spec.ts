@@ -11,6 +11,7 @@ import {
   listServerProjects,
   navigateToConfigurator,
   openBuildsAs,
+  openConfiguratorOnDevices,
   openSyncedProject,
   PROJECT_URL_PATTERN,
   returnToBuilds,
@@ -54,10 +55,7 @@ test('acceptance 11: a project edited on device A has the same appliances and ti
 });
 
 test('device B shows an edit without a refresh', async ({ page, secondPage }) => {
-  const { account } = await openSyncedProject(page);
-  await openBuildsAs(secondPage, account);
-  await navigateToConfigurator(page);
-  await navigateToConfigurator(secondPage);
+  await openConfiguratorOnDevices(page, secondPage);
 
   await getTierOption(page, 'Premium').click();
 
@@ -108,10 +106,7 @@ test('a conflict loads the newer copy and keeps the other as a project', async (
   page,
   secondPage,
 }) => {
-  const { account } = await openSyncedProject(page);
-  await openBuildsAs(secondPage, account);
-  await navigateToConfigurator(page);
-  await navigateToConfigurator(secondPage);
+  const account = await openConfiguratorOnDevices(page, secondPage);
   await secondPage.context().setOffline(true);
   await getTierOption(secondPage, 'Premium').click();
   await getTierOption(page, 'Top-spec').click();
@@ -131,10 +126,7 @@ test('an offline copy with a higher version wins, and the other is kept', async 
   page,
   secondPage,
 }) => {
-  const { account } = await openSyncedProject(page);
-  await openBuildsAs(secondPage, account);
-  await navigateToConfigurator(page);
-  await navigateToConfigurator(secondPage);
+  const account = await openConfiguratorOnDevices(page, secondPage);
   await secondPage.context().setOffline(true);
   await getTierOption(secondPage, 'Premium').click();
   await getCoolBoxSwitch(secondPage).click();

@@ -43,6 +43,15 @@ export async function navigateToConfigurator(page: Page, projectName = 'Ski van'
   await page.getByRole('button', { name: 'Appliances and tiers' }).click();
 }
 
+/** Opens the same project of a new account on two devices. */
+export async function openConfiguratorOnDevices(page: Page, secondPage: Page) {
+  const { account } = await openSyncedProject(page);
+  await openBuildsAs(secondPage, account);
+  await navigateToConfigurator(page);
+  await navigateToConfigurator(secondPage);
+  return account;
+}
+
 export async function returnToBuilds(page: Page) {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Appliances and tiers' })).toBeVisible();

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { SessionUser } from './storedSession';
 
-export interface SessionState {
+interface SessionState {
   /** Null for a guest, and after the token expires. */
   user: SessionUser | null;
   accessToken: string | null;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ProjectRecord, RecordMap, SyncNotice } from './projectRecord.schema';
 
-export interface RecordState {
+interface RecordState {
   /** Every account's records, including deleted ones that await the server. */
   records: RecordMap;
   unreadableCount: number;
