@@ -98,3 +98,13 @@ test('a length edited in the cable table changes the cable’s row', async ({ pa
 
   await expect(page.getByRole('button', { name: /^W2, positive, .*, 1\.4 m/ })).toBeVisible();
 });
+
+test('the cable table keeps its scroll offset while a cable is open', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Cables' }).click();
+  const row = page.getByRole('button', { name: /^W30,/ });
+  await row.click();
+
+  await page.getByRole('radio', { name: 'Cables' }).click();
+
+  await expect(row).toBeInViewport();
+});

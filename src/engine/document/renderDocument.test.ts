@@ -3,7 +3,12 @@ import { drawingPalette } from '@/lib/palette';
 import { buildFittingGuide } from '../fitting/fittingGuide';
 import { planSystem } from '../planSystem';
 import type { Project } from '../project/project.schema';
-import { budgetWeekender, topSpecInduction, vanWithRedRun } from '../schematic/testing/sampleVans';
+import {
+  budgetWeekender,
+  premiumOffGrid,
+  topSpecInduction,
+  vanWithRedRun,
+} from '../schematic/testing/sampleVans';
 import { buildAppliance, buildProject } from '../testing/buildProject';
 import { testCatalogue } from '../testing/testCatalogue';
 import { renderDocument } from './renderDocument';
@@ -86,13 +91,16 @@ describe('renderDocument', () => {
     expect([conductorCount, labelCount]).toEqual([2, 4]);
   });
 
-  it('has a checkbox for each fitting step', () => {
-    const { plan, markup } = renderProject(topSpecInduction);
+  it.each([budgetWeekender, premiumOffGrid, topSpecInduction])(
+    'has a checkbox for each fitting step of $name',
+    (project) => {
+      const { plan, markup } = renderProject(project);
 
-    expect(countOccurrences(markup, 'class="checkbox"')).toBe(
-      buildFittingGuide(topSpecInduction, plan).steps.length,
-    );
-  });
+      expect(countOccurrences(markup, 'class="checkbox"')).toBe(
+        buildFittingGuide(project, plan).steps.length,
+      );
+    },
+  );
 
   it('loads no external resource, so that it prints offline', () => {
     expect(renderProject(topSpecInduction).markup).not.toMatch(/\b(src|href)=|url\(/);

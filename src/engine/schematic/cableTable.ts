@@ -4,7 +4,7 @@ import type { Cable, Circuit, Netlist, Terminal, Termination } from '../wiring/w
 
 const NOT_APPLICABLE = '–';
 
-export interface CircuitCables extends Circuit {
+interface CircuitCables extends Circuit {
   cables: Cable[];
 }
 

@@ -48,7 +48,7 @@ function takeFittingPrefix(text: string, fontSize: number, maxWidth: number): st
   return prefix;
 }
 
-export interface TextBox {
+interface TextBox {
   fontSize: number;
   maxWidth: number;
   maxLineCount: number;

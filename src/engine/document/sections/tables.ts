@@ -36,7 +36,9 @@ function renderCableRow(cable: Cable, fuses: Fuse[], palette: DrawingPalette): H
       : fuses.find(({ id }) => id === cable.fuseId)?.label;
   return html`<tr class="${fault && 'error'}">
     <td>${renderCableTag(cable, palette)}</td>
-    <td>${renderCableEnd(cable.fromName, cable.fromTerminal, cable.fromTermination)}</td>
+    <td class="value">
+      ${renderCableEnd(cable.fromName, cable.fromTerminal, cable.fromTermination)}
+    </td>
     <td>
       ${renderCableEnd(cable.toName, cable.toTerminal, cable.toTermination)}
       ${fault && html`<b>${fault.remedy}</b>`}

@@ -15,7 +15,7 @@ const DATA_RETURN_OFFSET = 48;
 const DATA_RETURN_INSET = 36;
 
 /** The two main conductors, which rise from the bank to the isolator and to the shunt or BMS. */
-export interface Rails {
+interface Rails {
   positiveX: number;
   negativeX: number;
   positiveEndY: number;

@@ -18,7 +18,7 @@ import {
 /** Level with the fuse, where the negative wire has no caption. */
 const DATA_LABEL_Y = POSITIVE_BUSBAR_Y - LINK_HEIGHT / 2;
 
-export interface SourceColumn {
+interface SourceColumn {
   /** The x of the positive wire. The negative is one `PITCH` to its right. */
   x: number;
   box: Rect;

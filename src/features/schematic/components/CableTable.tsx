@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { Plan } from '@/engine/plan.types';
 import { groupCablesByCircuit } from '@/engine/schematic/cableTable';
+import type { Cable } from '@/engine/wiring/wiring.types';
 import { layout, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { CardSegment } from '@/shared/components/CardSegment';
@@ -10,6 +11,9 @@ import { CardSegment } from '@/shared/components/CardSegment';
 import { COLUMN_WIDTHS, useHasColumns } from '../hooks/useHasColumns';
 import { type CableActions, CableRow } from './CableRow';
 
+/** The mean of rows, section headers and empty section footers is at least this. */
+const MIN_CELL_HEIGHT = 40;
+const VISIBLE_CELL_COUNT = 14;
 const COLUMNS = [
   { name: 'Gauge', width: COLUMN_WIDTHS.gauge },
   { name: 'Fuse', width: COLUMN_WIDTHS.fuse },
@@ -41,7 +45,30 @@ function CircuitHeader({ name }: { name: string }): ReactElement {
   );
 }
 
-export function CableTable({ plan, ...actions }: CableActions & { plan: Plan }): ReactElement {
+interface CableTableProps extends CableActions {
+  plan: Plan;
+  /** The scroll offset to restore, so that a builder resumes at the row that they opened. */
+  initialOffset: number;
+  onUnmount: (offset: number) => void;
+}
+
+export function CableTable({
+  plan,
+  initialOffset,
+  onUnmount,
+  ...actions
+}: CableTableProps): ReactElement {
+  const listRef = useRef<SectionList<Cable, { name: string }>>(null);
+  /** Null until the first scroll event. */
+  const offsetRef = useRef<number | null>(null);
+  const reportOffset = useEffectEvent(() => onUnmount(offsetRef.current ?? initialOffset));
+  useEffect(() => () => reportOffset(), []);
+
+  const restoreOffset = (): void => {
+    if (offsetRef.current === null) {
+      listRef.current?.getScrollResponder()?.scrollTo({ y: initialOffset, animated: false });
+    }
+  };
   const sections = groupCablesByCircuit(plan).map(({ id, name, cables }) => ({
     key: id,
     name,
@@ -50,7 +77,13 @@ export function CableTable({ plan, ...actions }: CableActions & { plan: Plan }):
 
   return (
     <SectionList
+      ref={listRef}
       testID="cable-table"
+      initialNumToRender={Math.ceil(initialOffset / MIN_CELL_HEIGHT) + VISIBLE_CELL_COUNT}
+      onContentSizeChange={restoreOffset}
+      onScroll={({ nativeEvent }) => {
+        offsetRef.current = nativeEvent.contentOffset.y;
+      }}
       sections={sections}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { drawingPalette, layout, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
@@ -18,6 +18,9 @@ interface DetailPanelProps {
 
 export function DetailPanel({ title, leading, onClose, children }: DetailPanelProps): ReactElement {
   const maxHeight = useWindowDimensions().height * MAX_BODY_HEIGHT_FRACTION;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`Details of ${title}`);
+  }, [title]);
 
   return (
     <View style={styles.corners}>
@@ -26,7 +29,7 @@ export function DetailPanel({ title, leading, onClose, children }: DetailPanelPr
           {leading}
           <AppText
             role="heading"
-            aria-live="polite"
+
             variant="bodyStrong"
             numberOfLines={2}
             style={layout.fill}

@@ -44,6 +44,7 @@ export function UnlockedSchematic({
   const schematic = useMemo(() => layoutSchematic(plan), [plan]);
   const pdfExport = usePdfExport(project, plan);
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('diagram');
+  const [tableOffset, setTableOffset] = useState(0);
   const [destination, setDestination] = useState<Point | null>(null);
   const [selection, setSelection] = useState<DiagramSelection | null>(
     initialCableId ? { kind: 'cable', id: initialCableId } : null,
@@ -127,7 +128,13 @@ export function UnlockedSchematic({
         )}
       </MeasuredCanvas>
       {tab === 'cables' && (
-        <CableTable plan={plan} onOpenCable={openCable} onEditLength={editLength} />
+        <CableTable
+          plan={plan}
+          initialOffset={tableOffset}
+          onUnmount={setTableOffset}
+          onOpenCable={openCable}
+          onEditLength={editLength}
+        />
       )}
     </Screen>
   );

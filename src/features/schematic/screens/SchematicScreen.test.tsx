@@ -1,15 +1,25 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Svg, { Text as SvgText } from 'react-native-svg';
 
+import { planSystem } from '@/engine/planSystem';
+import { customBatterySchema } from '@/engine/project/partChoice.schema';
 import type { Project } from '@/engine/project/project.schema';
+import { locateSelection } from '@/engine/schematic/hitTest';
+import { layoutSchematic } from '@/engine/schematic/layoutSchematic';
 import { vanWithRedRun } from '@/engine/schematic/testing/sampleVans';
 import { buildProject, buildStandardAppliance } from '@/engine/testing/buildProject';
+import { testCatalogue } from '@/engine/testing/testCatalogue';
 import { seedProjects } from '@/stores/testing/seedStores';
 import { pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
+import { getOpeningCamera } from '../utils/camera';
+
 const ANDROID_MAX_SVG_SIDE_DP = 1700;
+const VIEWPORT = { width: 390, height: 600 };
 const HEATER_CABLE_ID = 'appliance:dieselHeater:positive';
 
 const lockedProject = buildProject({ appliances: [buildStandardAppliance('dieselHeater')] });
@@ -20,10 +30,20 @@ async function renderSchematic(project: Project, cableId?: string) {
   const app = await renderApp('Schematic', { projectId: project.id, cableId });
   await act(async () =>
     fireEvent(screen.getByTestId('diagram-canvas'), 'layout', {
-      nativeEvent: { layout: { width: 390, height: 600 } },
+      nativeEvent: { layout: VIEWPORT },
     }),
   );
   return app;
+}
+
+async function tapNode(project: Project, id: string) {
+  const schematic = layoutSchematic(planSystem(project, testCatalogue));
+  const { x, y } = locateSelection(schematic, { kind: 'node', id })!;
+  const camera = getOpeningCamera(schematic, VIEWPORT);
+  const position = { x: x * camera.scale + camera.x, y: y * camera.scale + camera.y };
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('diagram-tap'), [{ state: State.ACTIVE, ...position }]),
+  );
 }
 
 describe('locked schematic', () => {
@@ -72,6 +92,23 @@ describe('diagram', () => {
     expect(screen.getByText('4 mm²')).toBeOnTheScreen();
     expect(screen.getByText(/20 A blade\. Fuse box, way 1\./)).toBeOnTheScreen();
     expect(screen.getByText(/would lose more than 3% of the voltage/)).toBeOnTheScreen();
+  });
+
+  it('shows another brand’s name and the connections of a tapped battery', async () => {
+    const battery = customBatterySchema.parse({
+      source: 'custom',
+      name: 'Acme 105',
+      capacityAh: 105,
+      maxDischargeA: 100,
+      maxChargeA: 100,
+    });
+    const project = { ...unlockedProject, partChoices: { battery } };
+    await renderSchematic(project);
+
+    await tapNode(project, 'battery1');
+
+    expect(await screen.findByText('Acme 105')).toBeOnTheScreen();
+    expect(screen.getByText('“−” to shunt')).toBeOnTheScreen();
   });
 
   it('ignores a cableId that the plan does not have', async () => {

@@ -26,7 +26,6 @@ export function createDiagramGesture(
   onTap: (sheetPoint: Point, sheetRadius: number) => void,
 ): ComposedGesture {
   const pan = Gesture.Pan()
-    .withTestId('diagram-pan')
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       const { x, y, scale } = getCamera();
@@ -35,7 +34,6 @@ export function createDiagramGesture(
     .onEnd(({ velocityX, velocityY }) => flingCamera({ x: velocityX, y: velocityY }, frame));
 
   const pinch = Gesture.Pinch()
-    .withTestId('diagram-pinch')
     .onChange(({ scaleChange, focalX, focalY }) =>
       setCamera(zoomCamera(getCamera(), scaleChange, { x: focalX, y: focalY }, frame)),
     )
