@@ -1,10 +1,10 @@
 import { WHEELBASE_LABELS } from '@/engine/project/labels';
 import type { Project } from '@/engine/project/project.schema';
 
-/** Returns "Ford Transit · Long wheelbase", or the wheelbase alone when `vanModel` is empty. */
+/** Returns ["Ford Transit", "Long wheelbase"], or the wheelbase alone when `vanModel` is empty. */
 export function describeVan({
   vanModel,
   wheelbase,
-}: Pick<Project, 'vanModel' | 'wheelbase'>): string {
-  return [vanModel, `${WHEELBASE_LABELS[wheelbase]} wheelbase`].filter(Boolean).join(' · ');
+}: Pick<Project, 'vanModel' | 'wheelbase'>): string[] {
+  return [vanModel, `${WHEELBASE_LABELS[wheelbase]} wheelbase`].filter(Boolean);
 }

@@ -45,9 +45,11 @@ export function ProjectCard({ record, onOpenMenu }: ProjectCardProps): ReactElem
               <AppText variant="title" numberOfLines={3}>
                 {project.name}
               </AppText>
-              <AppText variant="caption" color="muted" numberOfLines={2}>
-                {describeVan(project)}
-              </AppText>
+              {describeVan(project).map((line, index) => (
+                <AppText key={index} variant="caption" color="muted" numberOfLines={2}>
+                  {line}
+                </AppText>
+              ))}
             </View>
             <ProjectVan project={project} width="40%" />
           </View>
@@ -87,7 +89,7 @@ export function ProjectCard({ record, onOpenMenu }: ProjectCardProps): ReactElem
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  badges: { ...layout.wrap, gap: spacing.xs, marginTop: -spacing.sm },
+  badges: { ...layout.wrap, gap: spacing.xs, marginTop: -spacing.xs },
   figure: { ...layout.row, gap: spacing.xs },
   editedDate: { marginRight: sizes.touchTarget },
   menuButton: { position: 'absolute', right: spacing.xs, bottom: spacing.xxs },

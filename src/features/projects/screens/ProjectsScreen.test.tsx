@@ -27,7 +27,7 @@ describe('with one project', () => {
     await renderApp('Tabs');
 
     expect(screen.getByRole('button', { name: /^Highlands tourer/ })).toHaveTextContent(
-      /Ford Transit · Medium wheelbase.*Premium.*Edited today/,
+      /Ford Transit.*Medium wheelbase.*Premium.*Edited today/,
     );
   });
 

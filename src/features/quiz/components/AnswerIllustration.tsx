@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/lib/theme';
 import { VanIllustration } from '@/shared/components/VanIllustration';
 import { VanScene } from '@/shared/components/VanScene';
-import { useIsShortWindow } from '@/shared/hooks/useIsShortWindow';
 import type { QuizStepId, QuizValues } from '@/shared/utils/quizDraft.schema';
 
 import { TripDiagram } from './TripDiagram';
@@ -19,9 +18,6 @@ export function AnswerIllustration({
   stepId,
   values,
 }: AnswerIllustrationProps): ReactElement | null {
-  const isShortWindow = useIsShortWindow();
-  if (isShortWindow) return null;
-
   switch (stepId) {
     case 'van':
       return (

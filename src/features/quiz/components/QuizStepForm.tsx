@@ -9,6 +9,7 @@ import type { IconName } from '@/shared/components/Icon';
 import { Screen } from '@/shared/components/Screen';
 import { StepHeading } from '@/shared/components/StepHeading';
 import { useFormChangeListener } from '@/shared/hooks/useFormChangeListener';
+import { useIsShortWindow } from '@/shared/hooks/useIsShortWindow';
 import type { QuizStepId, QuizValues } from '@/shared/utils/quizDraft.schema';
 
 import { STEP_SCHEMAS } from '../schemas/quiz.schema';
@@ -38,6 +39,7 @@ export function QuizStepForm({
   onSubmit,
 }: QuizStepFormProps): ReactElement {
   const step = QUIZ_STEPS[stepId];
+  const isShortWindow = useIsShortWindow();
   const schema: z.ZodType<unknown, StepValues> = STEP_SCHEMAS[stepId];
   const { control, handleSubmit, subscribe, trigger } = useForm<StepValues>({
     resolver: zodResolver(schema, undefined, { raw: true }),
@@ -61,9 +63,14 @@ export function QuizStepForm({
         </BottomBar>
       }
     >
-      <StepHeading title={step.question} explanation={step.explanation} />
+      <StepHeading
+        title={step.question}
+        explanation={isShortWindow ? undefined : step.explanation}
+      />
       {step.renderFields({ control })}
-      <AnswerIllustration stepId={stepId} values={{ ...initialValues, ...stepValues }} />
+      {!isShortWindow && (
+        <AnswerIllustration stepId={stepId} values={{ ...initialValues, ...stepValues }} />
+      )}
     </Screen>
   );
 }

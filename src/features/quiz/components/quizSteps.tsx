@@ -30,7 +30,7 @@ export const QUIZ_STEPS: Record<QuizStepId, QuizStep> = {
     explanation: 'Its size sets your cable lengths and how much solar fits.',
     renderFields: (props) => <VanFields {...props} />,
     describeAnswer: (answers) =>
-      `${describeVan(answers)}\n${formatNumber(answers.roofAreaM2, 2)} m² of roof`,
+      `${describeVan(answers).join(' · ')}\n${formatNumber(answers.roofAreaM2, 2)} m² of roof`,
   },
   usage: {
     name: 'Use',
