@@ -1,11 +1,9 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { act } from '@testing-library/react-native';
 
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { RootStackParamList } from '@/navigation/routeTypes';
 
+import { advanceTime } from './interactions';
 import { renderWithProviders } from './renderWithProviders';
 
 /** The tab view and virtualised lists set state on timers of up to 50 ms after mounting. */
@@ -24,6 +22,6 @@ export async function renderApp<Name extends keyof RootStackParamList>(
       <RootNavigator />
     </NavigationContainer>,
   );
-  await act(() => sleep(MOUNT_TIMER_DURATION_MS));
+  await advanceTime(MOUNT_TIMER_DURATION_MS);
   return { navigation, services };
 }

@@ -34,14 +34,12 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 httpClient.defaults.adapter = ({ url }) =>
   Promise.reject(new ApiError(null, { code: 'unreachable', message: `${url} is not mocked` }));
 
-// An infinite gcTime starts no timer, which would keep Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, retryDelay: 0, gcTime: Infinity },
-  mutations: { ...mutations, gcTime: Infinity },
-});
+queryClient.setDefaultOptions({ queries: { ...queries, retryDelay: 0 }, mutations });
 
 beforeEach(async () => {
+  // Libraries set state from timers. A fake timer fires only inside `advanceTime` or `findBy…`.
+  jest.useFakeTimers();
   resetStores();
   hideToast();
   queryClient.clear();

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/apiError';
 import { useSessionStore } from '@/stores/sessionStore';
 import { TEST_USER } from '@/stores/testing/seedStores';
+import { advanceTime } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
 import { requestCode, verifyCode } from '../services/auth.service';
@@ -14,19 +15,16 @@ const { email } = TEST_USER;
 const LOCKED_BODY = { code: 'address_locked', retryAfterSeconds: 900 };
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   jest.mocked(verifyCode).mockReset().mockResolvedValue(VERIFY_RESPONSE);
   await renderApp('VerifyCode', { email });
 });
-
-afterEach(() => jest.useRealTimers());
 
 function getCodeField() {
   return screen.getByLabelText('Six-digit code');
 }
 
 function advanceSeconds(seconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+  return advanceTime(seconds * 1000);
 }
 
 async function enterCode(text: string) {

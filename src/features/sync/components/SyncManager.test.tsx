@@ -19,6 +19,7 @@ import {
   seedSession,
   TEST_USER,
 } from '@/stores/testing/seedStores';
+import { advanceTime } from '@/testing/interactions';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { getLatestSocket, installMockWebSocket } from '../testing/mockWebSocket';
@@ -30,19 +31,12 @@ const project = buildProject({ id: 'van', name: 'Van' });
 let server: FakeProjectServer;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   installMockWebSocket();
   server = new FakeProjectServer();
   jest.mocked(createProjectApi).mockReturnValue(server);
   jest.mocked(AppState.addEventListener).mockClear();
   await recordPersister.loadRecords();
 });
-
-afterEach(() => jest.useRealTimers());
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function renderManager() {
   const { services } = renderWithProviders(<SyncManager />);

@@ -3,15 +3,7 @@ import { subscribeToEvents } from './events.service';
 
 const ABNORMAL_CLOSURE = { code: 1006 };
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  installMockWebSocket();
-});
-
-afterEach(() => {
-  jest.clearAllTimers();
-  jest.useRealTimers();
-});
+beforeEach(() => installMockWebSocket());
 
 function startSubscription() {
   const handlers = { onEvent: jest.fn(), onUnauthorized: jest.fn() };
