@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -29,11 +29,13 @@ export function AnimatedNumber({
 }: AnimatedNumberProps): ReactElement {
   const offsetY = useSharedValue(0);
   const previousValue = useRef(value);
+  // Starting the animation must not delay the new text.
+  const deferredValue = useDeferredValue(value);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   useEffect(() => {
-    const direction = Math.sign(previousValue.current - value);
-    previousValue.current = value;
+    const direction = Math.sign(previousValue.current - deferredValue);
+    previousValue.current = deferredValue;
     if (direction === 0) return;
     offsetY.set(
       withSequence(
@@ -41,7 +43,7 @@ export function AnimatedNumber({
         withTiming(0, { duration: RETURN_DURATION_MS }),
       ),
     );
-  }, [value, offsetY]);
+  }, [deferredValue, offsetY]);
 
   return (
     <AnimatedText tabular style={[style, animatedStyle]} {...textProps}>

@@ -60,7 +60,7 @@ export function ApplianceList({
     <SectionList
       sections={sections}
       keyExtractor={(applianceId) => applianceId}
-      windowSize={5}
+      windowSize={3}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { APPLIANCE_GROUP_LABELS } from '@/engine/appliances/standardAppliances';
@@ -11,7 +11,9 @@ import { GROUP_COLORS } from '../utils/groupColors';
 const SEGMENT_HEIGHT = 6;
 
 /** A stacked bar of daily energy by appliance group. */
-export function EnergyBreakdown({ energy: { byGroup } }: { energy: Energy }): ReactElement {
+export function EnergyBreakdown({ energy }: { energy: Energy }): ReactElement {
+  // The figures beside it paint first.
+  const byGroup = useDeferredValue(energy.byGroup);
   const descriptions = byGroup.map(
     ({ group, dailyWh }) => `${APPLIANCE_GROUP_LABELS[group]} ${formatNumber(dailyWh)} Wh`,
   );
