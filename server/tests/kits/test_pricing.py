@@ -14,6 +14,18 @@ from vanloom.projects.schemas.plan import CableColour, Stud, TerminationKind
 
 GAUGES_MM2 = (1.5, 2.5, 4, 6, 10, 16, 25, 35, 50, 70, 95, 120)
 ENDS = {"fromTermination": {"kind": "lug", "stud": "M6"}, "toTermination": {"kind": "ferrule"}}
+GAUGE_RANGES_MM2 = {
+    "M4": (1.5, 16),
+    "M5": (1.5, 35),
+    "M6": (1.5, 95),
+    "reducingPin": (10, 120),
+    "mc4": (10, 10),
+}
+
+
+def is_made_in_gauge(end, gauge_mm2):
+    min_mm2, max_mm2 = GAUGE_RANGES_MM2.get(end.get("stud", end["kind"]), (1.5, 120))
+    return min_mm2 <= gauge_mm2 <= max_mm2
 
 
 def price_kit(kit_type, *cables):
@@ -134,6 +146,7 @@ def test_omits_a_ready_made_lead(lead):
 def test_seed_has_the_exact_size_for_every_colour_and_termination(gauge_mm2):
     ends = [{"kind": kind} for kind in get_args(TerminationKind)]
     ends += [{"kind": "lug", "stud": stud} for stud in get_args(Stud)]
+    ends = [end for end in ends if is_made_in_gauge(end, gauge_mm2)]
     cables = [
         build_cable(gaugeMm2=gauge_mm2, colour=colour, fromTermination=end)
         for colour, end in product(get_args(CableColour), ends)

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 
 import { addCustomAppliance } from '../appliances/applianceEdits';
-import { addCartItem, restoreRecommendation, setCartQuantity } from '../pricing/cartEdits';
+import {
+  addCartItem,
+  recordPlannedQuantities,
+  restoreRecommendation,
+  setCartQuantity,
+} from '../pricing/cartEdits';
 import type { Project } from '../project/project.schema';
 import { projectArbitrary, PROPERTY_OPTIONS } from '../testing/arbitraries';
 import { buildKettle, buildProject } from '../testing/buildProject';
@@ -124,6 +129,19 @@ describe('a partial order', () => {
     });
   });
 
+  it('keeps its battery count after a cut in daily use', () => {
+    expect(buildPlan({ ...partlyPaidProject, appliances: [] }).system.bank.count).toBe(3);
+  });
+
+  it('keeps the count at checkout when the plan changed after the cart edit', () => {
+    const editedProject = setQuantity(offGridProject, SKUS.heated100Ah, 2);
+    const smallerProject = { ...editedProject, offGridDays: 1 };
+
+    const project = recordPlannedQuantities(smallerProject, buildProjectCart(smallerProject));
+
+    expect(buildPlan(payForCart(project)).system.bank.count).toBe(1);
+  });
+
   it('offers the remaining units when the recommendation is restored', () => {
     const project = restoreRecommendation(partlyPaidProject, buildProjectCart(partlyPaidProject));
 
@@ -148,6 +166,15 @@ describe('spares', () => {
 
   it('leaves an extra paid battery out of the bank', () => {
     expect(buildPlan(payForCart(projectWithSpare)).system.bank.count).toBe(3);
+  });
+
+  it('draws no unpaid panel after a rise in daily use', () => {
+    const paidProject = payForCart(setQuantity(buildProject({ roofAreaM2: 8 }), SKUS.panel235W, 2));
+    const orderedLines = paidProject.orderedLines.filter(({ sku }) => sku === SKUS.panel235W);
+
+    const plan = buildPlan({ ...paidProject, orderedLines, climate: 'winter' });
+
+    expect(plan.system.solar?.panelCount).toBe(1);
   });
 
   it('adds an extra paid battery to the bank through the fix', () => {

@@ -46,10 +46,8 @@ export function listOrderedParts<Role extends RetainedRole>(
     const item = catalogue.itemsBySku.get(sku);
     if (!isItemOfRole(item, role)) return [];
     // An edited line is a partial order or includes spares, so its quantity is not the plan's.
-    const isEdited = project.cartOverrides.some(
-      (override) => override.sku === sku && !override.added,
-    );
-    return [{ item, qty: isEdited ? null : qty }];
+    const edit = project.cartOverrides.find((override) => override.sku === sku && !override.added);
+    return [{ item, qty: edit ? edit.plannedQty || null : qty }];
   });
 }
 

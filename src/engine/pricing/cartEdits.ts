@@ -38,7 +38,7 @@ export function setCartQuantity(project: Project, cart: Cart, sku: string, qty: 
   if (qty !== Math.max(0, plannedQty - orderedQty)) {
     // The override keeps its index, so that an added line does not move while it is edited.
     const index = project.cartOverrides.findIndex((override) => override.sku === sku);
-    const override = { sku, qty: orderedQty + qty, added: plannedQty === 0 };
+    const override = { sku, qty: orderedQty + qty, added: plannedQty === 0, plannedQty };
     overrides.splice(index < 0 ? overrides.length : index, 0, override);
   }
   return replaceOverrides(project, cart, overrides);
@@ -56,4 +56,16 @@ export function clearCart(project: Project, cart: Cart): Project {
 
 export function restoreRecommendation(project: Project, cart: Cart): Project {
   return replaceOverrides(project, cart, []);
+}
+
+/** Updates the `plannedQty` of unpaid overrides for checkout. Returns `project` if none is stale. */
+export function recordPlannedQuantities(project: Project, cart: Cart): Project {
+  const cartOverrides = project.cartOverrides.map((override) => {
+    const line = cart.lines.find(({ sku, orderedQty }) => sku === override.sku && orderedQty === 0);
+    return line && line.plannedQty !== override.plannedQty
+      ? { ...override, plannedQty: line.plannedQty }
+      : override;
+  });
+  const isChanged = cartOverrides.some((override) => !project.cartOverrides.includes(override));
+  return isChanged ? { ...project, cartOverrides } : project;
 }

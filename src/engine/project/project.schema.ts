@@ -25,6 +25,8 @@ const cartOverrideSchema = z.object({
   qty: z.int().min(0),
   /** True for a part added by search. Other overrides apply only while the plan has the SKU. */
   added: z.boolean().default(false),
+  /** The plan's quantity at checkout, which a paid battery or panel keeps whatever `qty` is. */
+  plannedQty: z.int().min(0).nullish(),
 });
 
 /** Fractions of the floor plan: `x` from nearside to offside, `y` from front to rear. */
@@ -32,12 +34,16 @@ const layoutPositionSchema = z.object({ x: z.number().min(0).max(1), y: z.number
 
 const orderedLineSchema = z.object({ sku: idSchema, qty: z.int().min(1) });
 
+const orderedTerminationSchema = z.object({ kind: z.string(), stud: z.string().nullish() });
+
 const orderedCableSchema = z.object({
   id: z.string(),
   label: z.string(),
   lengthM: z.number(),
   gaugeMm2: z.number().nullable(),
   conductorCount: z.int(),
+  fromTermination: orderedTerminationSchema.nullish(),
+  toTermination: orderedTerminationSchema.nullish(),
 });
 
 export const projectSchema = z

@@ -11,10 +11,12 @@ import {
 import { buildKettle, buildProject, buildStandardAppliance } from '../testing/buildProject';
 import {
   buildCatalogue,
+  buildChoice,
   buildPlan,
   buildProjectCart,
   listCodes,
   payForCart,
+  SKUS,
 } from '../testing/planHelpers';
 import { testCatalogue } from '../testing/testCatalogue';
 import { findSavings } from './findSavings';
@@ -22,6 +24,10 @@ import { findSavings } from './findSavings';
 function findSaving(project: Project, id: string) {
   return findSavings(project, testCatalogue).find((saving) => saving.id === id);
 }
+
+const expensiveInverterCatalogue = buildCatalogue(({ category }) =>
+  category === 'inverter' ? { unitPricePence: 100_000 } : {},
+);
 
 describe('every saving', () => {
   const projects = fc.sample(fc.oneof(projectArbitrary, customisedProjectArbitrary), {
@@ -129,12 +135,25 @@ describe('findSavings', () => {
   });
 
   it('offers a higher tier when it costs less', () => {
-    const project = buildProject({ systemTier: 'budget' });
-    const catalogue = buildCatalogue(({ category }) =>
-      category === 'busbar' ? { unitPricePence: 50_000 } : {},
-    );
+    const project = buildProject({ systemTier: 'budget', usage: 'offgrid' });
 
-    expect(findSavings(project, catalogue).map(({ id }) => id)).toContain('systemTier:premium');
+    expect(findSavings(project, expensiveInverterCatalogue).map(({ id }) => id)).toContain(
+      'systemTier:premium',
+    );
+  });
+
+  it('describes no change of battery when a tier keeps the builder’s own', () => {
+    const project = buildProject({
+      systemTier: 'budget',
+      usage: 'offgrid',
+      partChoices: { battery: buildChoice(SKUS.heated100Ah, 3, 3) },
+    });
+
+    const savings = findSavings(project, expensiveInverterCatalogue);
+
+    expect(savings.filter(({ id }) => id.startsWith('systemTier:'))).toMatchObject([
+      { id: 'systemTier:premium', tradeOff: 'It runs the same appliances, on the same battery.' },
+    ]);
   });
 
   it('offers nothing once everything is paid for', () => {

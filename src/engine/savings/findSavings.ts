@@ -49,7 +49,7 @@ export function findSavings(project: Project, catalogue: Catalogue): Saving[] {
     ...listGasKettleCandidates(project, baseline.plan),
     ...listShorterUseCandidates(project, baseline.plan, catalogue),
     ...listHookupOnlyCandidates(baseline.plan),
-    ...listProjectCandidates(project),
+    ...listProjectCandidates(project, baseline.plan),
   ];
   const savings = candidates.flatMap((candidate): Saving[] => {
     const { plan, totalPence } = pricePlan(applyChanges(project, candidate.changes), catalogue);

@@ -1,5 +1,6 @@
 import { MAX_AUTONOMY_DAYS } from '../components/battery/bankRequirement';
 import { formatCount } from '../format';
+import type { Plan } from '../plan.types';
 import { SYSTEM_TIER_LABELS } from '../project/labels';
 import { SYSTEM_TIERS, type Project, type SystemTier } from '../project/project.schema';
 import type { SavingCandidate } from './saving.types';
@@ -25,21 +26,31 @@ const TIER_TRADE_OFFS: Record<SystemTier, string> = {
   topspec: 'It runs the same appliances, but its batteries have no heater and need a separate BMS.',
 };
 
+function listTierCandidates(project: Project, { components }: Plan): SavingCandidate[] {
+  const keepsBattery = components.some(
+    ({ role, ownership }) => role === 'battery' && ownership !== 'recommended',
+  );
+  // A higher tier can cost less. Top-spec differs from Premium only in its batteries.
+  return SYSTEM_TIERS.filter(
+    (tier) => tier !== project.systemTier && !(keepsBattery && tier === 'topspec'),
+  ).map((systemTier) => ({
+    id: `systemTier:${systemTier}`,
+    title: `Switch to the ${SYSTEM_TIER_LABELS[systemTier]} system`,
+    tradeOff:
+      keepsBattery && systemTier === 'premium'
+        ? 'It runs the same appliances, on the same battery.'
+        : TIER_TRADE_OFFS[systemTier],
+    changes: [{ kind: 'systemTier', systemTier }],
+  }));
+}
+
 /** Lists single changes to the answers and tiers. */
-export function listProjectCandidates(project: Project): SavingCandidate[] {
+export function listProjectCandidates(project: Project, plan: Plan): SavingCandidate[] {
   const candidates: SavingCandidate[] = [];
   if (project.cooking === 'induction') candidates.push(GAS_COOKING);
   if (project.monitorTier !== 'shunt') candidates.push(PHONE_MONITOR);
 
-  // A higher tier can cost less, for example where Lynx units replace high-current busbars.
-  for (const systemTier of SYSTEM_TIERS.filter((tier) => tier !== project.systemTier)) {
-    candidates.push({
-      id: `systemTier:${systemTier}`,
-      title: `Switch to the ${SYSTEM_TIER_LABELS[systemTier]} system`,
-      tradeOff: TIER_TRADE_OFFS[systemTier],
-      changes: [{ kind: 'systemTier', systemTier }],
-    });
-  }
+  candidates.push(...listTierCandidates(project, plan));
 
   const offGridDays = project.offGridDays - 1;
   if (offGridDays >= 1 && offGridDays < MAX_AUTONOMY_DAYS) {

@@ -33,16 +33,24 @@ interface BranchDescription extends Pick<RunDescription, 'circuitId' | 'span' | 
 export function createBranch(draft: Draft, description: BranchDescription): Branch {
   const { ports, circuitId, span, remotePoint, sourceName, fuseRequirement, derating } =
     description;
-  const { node } = ports.positive;
+  const { node, connector } = ports.positive;
   const { id, name } = node;
   const runName = describeRoute({ fromName: sourceName, toName: name });
   const run = addRun(draft, { id, name: runName, circuitId, span, remotePoint });
-  const families = draft.usesLynx ? MEGA_FIRST : MIDI_FIRST;
+  const families = draft.usesDistributor ? MEGA_FIRST : MIDI_FIRST;
   const requiredFuse = selectBranchFuse(draft.catalogue, fuseRequirement, families);
   const fuse = description.keepsOrderedFuse
     ? preferOrderedFuse(draft, id, requiredFuse, ['blade', ...families])
     : requiredFuse;
   const load = createDcLoad(fuseRequirement.currentA, derating);
-  const feed = createFeed(draft, { id, name, run, load, fuse }, description);
+  const feed = createFeed(
+    draft,
+    { id, name, run, load, fuse },
+    {
+      connectors: [connector],
+      makerCables: description.makerCables,
+      allowsPair: description.allowsPair,
+    },
+  );
   return { node, feed, positive: ports.positive, negative: ports.negative };
 }

@@ -3,7 +3,13 @@ import type { CableRequirement } from '@/lib/generated/api';
 import { NOMINAL_VOLTAGE_V } from '../energy/constants';
 import { formatLength, formatNumber } from '../format';
 import { removeFloatError, roundDown } from '../rounding';
-import { CABLE_SIZES, COPPER_RESISTIVITY_OHM_MM2_PER_M, DERATING, MAX_DROP_PCT } from './standards';
+import {
+  CABLE_SIZES,
+  COPPER_RESISTIVITY_OHM_MM2_PER_M,
+  DERATING,
+  MAX_DROP_PCT,
+  MAX_GAUGE_MM2,
+} from './standards';
 import type { CableFault, GaugeLimit } from './wiring.types';
 
 /** The electrical conditions of a cable. */
@@ -31,11 +37,15 @@ export interface SizeRequirement {
   load: CableLoad;
   /** One way. */
   lengthM: number;
+  /** True when `lengthM` is the sum of two runs in series. */
+  spansTwoRuns?: boolean;
   /** The fuse's rating, or the design current of an unfused PV cable. */
   minAmpacityA: number;
   /** The maker's minimum sizes, in ascending `maxLengthM`. */
   makerCables?: readonly CableRequirement[];
   minGaugeMm2?: number;
+  /** The thickest gauge that the run's terminals take. */
+  maxGaugeMm2?: number;
   /** Permits two equal conductors per pole. */
   allowsPair?: boolean;
 }
@@ -45,7 +55,6 @@ const SINGLES = CABLE_SIZES.map(({ gaugeMm2 }) => ({ gaugeMm2, conductorCount: 1
 const PAIRS = CABLE_SIZES.map(({ gaugeMm2 }) => ({ gaugeMm2, conductorCount: 2 }));
 const SINGLES_THEN_PAIRS = [...SINGLES, ...PAIRS];
 const UNIT_CONDUCTOR = { gaugeMm2: 1, conductorCount: 1 };
-const MAX_GAUGE_MM2 = Math.max(...AMPACITIES_A.keys());
 
 export function createDcLoad(currentA: number, derating: number = DERATING.none): CableLoad {
   return { currentA, dropCurrentA: currentA, voltageV: NOMINAL_VOLTAGE_V, derating };
@@ -86,21 +95,31 @@ export function createOverloadedSize(currentA: number): CableSize {
   });
 }
 
-function explainNoFit({ load, lengthM, minAmpacityA, allowsPair }: SizeRequirement): CableSize {
-  const largest = { gaugeMm2: MAX_GAUGE_MM2, conductorCount: allowsPair ? 2 : 1 };
-  if (calculateAmpacityA(largest, load.derating) < minAmpacityA) {
-    return createOverloadedSize(load.currentA);
+function explainNoFit(requirement: SizeRequirement): CableSize {
+  const { load, lengthM, minAmpacityA, maxGaugeMm2 = MAX_GAUGE_MM2 } = requirement;
+  const candidates = requirement.allowsPair ? PAIRS : SINGLES;
+  const largest = candidates.filter(({ gaugeMm2 }) => gaugeMm2 <= maxGaugeMm2).at(-1);
+  if (!largest || calculateAmpacityA(largest, load.derating) < minAmpacityA) {
+    return maxGaugeMm2 < MAX_GAUGE_MM2
+      ? createInvalidSize({
+          cause: `Its terminals are too small for a cable that carries ${formatNumber(load.currentA)} A.`,
+          remedy: 'Check the ratings that you entered, or choose another part.',
+        })
+      : createOverloadedSize(load.currentA);
   }
   const maxLengthM = roundDown((10 * MAX_DROP_PCT) / calculateDropPct(largest, load, 1)) / 10;
   return createInvalidSize({
-    cause: `Even the thickest cable loses more than ${MAX_DROP_PCT}% of the voltage over ${formatLength(lengthM)}.`,
-    remedy: `Shorten this run to ${formatLength(maxLengthM)} or less.`,
+    cause: `Even the thickest cable that fits its terminals loses more than ${MAX_DROP_PCT}% of the voltage over ${formatLength(lengthM)}.`,
+    remedy: requirement.spansTwoRuns
+      ? `Shorten this run and the one that it joins to ${formatLength(maxLengthM)} or less in total.`
+      : `Shorten this run to ${formatLength(maxLengthM)} or less.`,
   });
 }
 
 /** Selects the smallest size that meets the drop limit, the ampacity and the maker's minimum. */
 export function selectCableSize(requirement: SizeRequirement): CableSize {
-  const { load, lengthM, minAmpacityA, makerCables, minGaugeMm2 = 0, allowsPair } = requirement;
+  const { load, lengthM, minAmpacityA, makerCables, allowsPair } = requirement;
+  const { minGaugeMm2 = 0, maxGaugeMm2 = MAX_GAUGE_MM2 } = requirement;
   const makerCable = makerCables?.find((row) => lengthM <= row.maxLengthM) ?? makerCables?.at(-1);
   const makerAreaMm2 = makerCable ? makerCable.crossSectionMm2 * makerCable.conductorCount : 0;
   const pairCandidates = makerCable?.conductorCount === 2 ? PAIRS : SINGLES_THEN_PAIRS;
@@ -109,6 +128,7 @@ export function selectCableSize(requirement: SizeRequirement): CableSize {
   // The limit that sets the gauge is the one that rejects the last smaller candidate.
   let gaugeLimit: GaugeLimit = 'minimumSize';
   for (const candidate of allowsPair ? pairCandidates : SINGLES) {
+    if (candidate.gaugeMm2 > maxGaugeMm2) continue;
     const areaMm2 = calculateAreaMm2(candidate);
     if (candidate.gaugeMm2 < minGaugeMm2) {
       gaugeLimit = 'minimumSize';

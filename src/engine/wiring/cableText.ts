@@ -20,7 +20,7 @@ const TERMINATION_NAMES: Record<Termination['kind'], string> = {
 };
 
 const NUMBERED_NAME = / #?\d+$/;
-const SENTENCE_CASE = /^[A-Z][a-z/-]+( [^A-Z]|$)/;
+const SENTENCE_CASE = /^[A-Z][a-z/-]+( [^A-Z]|,|$)/;
 
 /** Returns `name` for use inside a sentence. "DC-DC charger" and "Starlink Mini" keep their case. */
 export function formatInlineName(name: string): string {

@@ -182,7 +182,9 @@ describe('the cables of any project', () => {
     const violations = findViolations(
       ({ supplied, status, gaugeMm2, fromTermination, toTermination }) => {
         const isStocked = ({ kind, stud }) =>
-          stocked.has(`${kind} ${stud} ${gaugeMm2}`) || stocked.has(`${kind} ${stud} null`);
+          stocked.has(`${kind} ${stud} ${gaugeMm2}`) ||
+          stocked.has(`${kind} ${stud} null`) ||
+          (kind === 'mc4' && gaugeMm2 <= 10);
         return (
           !supplied && status === 'ok' && !(isStocked(fromTermination) && isStocked(toTermination))
         );

@@ -65,6 +65,7 @@ export function addCable(draft: Draft, description: CableDescription): Cable {
     draft,
     id,
     description.size,
+    [from.connector, to.connector],
   );
   const conductors = gaugeMm2 === null ? null : { gaugeMm2, conductorCount };
   // The ampacity table is for single-core cable.

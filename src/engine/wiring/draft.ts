@@ -11,8 +11,8 @@ export interface Draft extends Omit<Netlist, 'circuits'> {
   project: Project;
   system: SelectedSystem;
   catalogue: Catalogue;
-  /** False for plain busbars with separate fuse holders. */
-  usesLynx: boolean;
+  /** True when the main busbars are Lynx Distributors. Otherwise every fuse has its own holder. */
+  usesDistributor: boolean;
   orderedCablesById: ReadonlyMap<string, OrderedCable>;
   /** By SKU: the paid single units that the plan has not used yet. */
   unusedOrderedQty: Map<string, number>;
@@ -31,15 +31,21 @@ interface NodeDescription {
 }
 
 /** A Lynx Smart BMS bolts to a Lynx Distributor. Otherwise paid parts take priority over the tier. */
-function shouldUseLynx(
+function shouldUseDistributor(
   { project, system, catalogue }: Pick<Draft, 'project' | 'system' | 'catalogue'>,
   orderedQty: ReadonlyMap<string, number>,
 ): boolean {
-  const countOrdered = (category: 'distributor' | 'busbar'): number =>
-    sumBy(listItems(catalogue, category), ({ sku }) => orderedQty.get(sku) ?? 0);
-  if (system.bms || countOrdered('distributor') > 0) return true;
-  const hasBusbarPair = countOrdered('busbar') >= 2;
-  return project.systemTier !== 'budget' && !hasBusbarPair;
+  const countOrdered = (items: readonly { sku: string }[]): number =>
+    sumBy(items, ({ sku }) => orderedQty.get(sku) ?? 0);
+  const lynxUnits = listItems(catalogue, 'distributor');
+  const distributors = lynxUnits.filter(
+    ({ specifications }) => specifications.fuseFamily === 'mega',
+  );
+  if (system.bms || countOrdered(distributors) > 0) return true;
+  // A parallel bank takes one Lynx Power In for its common point.
+  const hasPaidPowerIn = countOrdered(lynxUnits) > (system.bank.count > 1 ? 1 : 0);
+  const hasPaidBarPair = countOrdered(listItems(catalogue, 'busbar')) >= 2;
+  return project.systemTier !== 'budget' && !hasPaidPowerIn && !hasPaidBarPair;
 }
 
 export function createDraft(project: Project, system: SelectedSystem, catalogue: Catalogue): Draft {
@@ -53,7 +59,7 @@ export function createDraft(project: Project, system: SelectedSystem, catalogue:
     project,
     system,
     catalogue,
-    usesLynx: shouldUseLynx({ project, system, catalogue }, orderedQty),
+    usesDistributor: shouldUseDistributor({ project, system, catalogue }, orderedQty),
     orderedCablesById: new Map(project.orderedCables.map((cable) => [cable.id, cable])),
     unusedOrderedQty: orderedQty,
     componentsBySku: new Map(),

@@ -8,10 +8,17 @@ import {
 } from './cableSize';
 import { FUSE_FAMILY_NAMES } from './cableText';
 import { addNode, type Draft } from './draft';
-import { addFuseComponent, addHolderComponent } from './fuses';
+import { addFuseComponent, addHolderComponent, getFuseConnector } from './fuses';
 import type { FuseSelection } from './fuseSelection';
 import { applyOrderedSize } from './orderedKit';
-import { createPort, createTerminal, getConnector, type Port } from './ports';
+import {
+  createPort,
+  createTerminal,
+  findMaxGaugeMm2,
+  getConnector,
+  type Connector,
+  type Port,
+} from './ports';
 import { UNFUSED_LEAD_LENGTH_M } from './standards';
 import type { Fuse, Run } from './wiring.types';
 
@@ -35,16 +42,33 @@ interface FuseMount {
   position: string;
 }
 
+interface FeedConstraints extends Partial<
+  Pick<SizeRequirement, 'lengthM' | 'spansTwoRuns' | 'makerCables' | 'allowsPair'>
+> {
+  /** The terminals that its cables end on, apart from the fuse's. */
+  connectors: readonly Connector[];
+}
+
 /** Sizes a circuit's cable to its fuse, and adds that fuse to the parts. */
 export function createFeed(
   draft: Draft,
   { id, name, run, load, fuse }: Omit<Feed, 'size'>,
-  options: Partial<Pick<SizeRequirement, 'lengthM' | 'makerCables' | 'allowsPair'>> = {},
+  constraints: FeedConstraints,
 ): Feed {
-  const { lengthM = run.lengthM, makerCables, allowsPair } = options;
+  const { lengthM = run.lengthM, spansTwoRuns, makerCables, allowsPair } = constraints;
+  const connectors = constraints.connectors.concat(fuse ? getFuseConnector(fuse) : []);
+  const maxGaugeMm2 = findMaxGaugeMm2(connectors);
   if (fuse) addFuseComponent(draft, fuse, name);
   const requiredSize = fuse
-    ? selectCableSize({ load, lengthM, minAmpacityA: fuse.ratingA, makerCables, allowsPair })
+    ? selectCableSize({
+        load,
+        lengthM,
+        spansTwoRuns,
+        minAmpacityA: fuse.ratingA,
+        makerCables,
+        maxGaugeMm2,
+        allowsPair,
+      })
     : createOverloadedSize(load.currentA);
   // A lead or a negative that the kit lacks follows the kit's positive.
   return {
@@ -53,7 +77,7 @@ export function createFeed(
     run,
     load,
     fuse,
-    size: applyOrderedSize(draft, `${id}:positive`, requiredSize),
+    size: applyOrderedSize(draft, `${id}:positive`, requiredSize, connectors),
   };
 }
 

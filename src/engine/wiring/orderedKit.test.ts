@@ -2,7 +2,7 @@ import { editAppliance } from '../appliances/applianceEdits';
 import { planSystem } from '../planSystem';
 import { buildAppliance, buildProject } from '../testing/buildProject';
 import { listQuizPresets } from '../testing/quizPresets';
-import { buildCatalogue, buildPlan, payForCart } from '../testing/planHelpers';
+import { buildCatalogue, buildChoice, buildPlan, payForCart, SKUS } from '../testing/planHelpers';
 import { getById, orderKit } from './testing/wiringFixtures';
 
 const CABLE_ID = 'appliance:custom-1:positive';
@@ -66,6 +66,23 @@ describe('a project with an ordered kit', () => {
     ]);
   });
 
+  it('warns when an edit changes only the lugs of a kit’s cable', () => {
+    const plan = buildPlan({ ...project, partChoices: { monitor: buildChoice(SKUS.shunt500A) } });
+
+    expect(listDiagnostics(plan, 'orderedCableEndsChanged')).toMatchObject([
+      { severity: 'warning', runId: 'main:negative' },
+      { severity: 'warning', runId: 'main:return' },
+    ]);
+  });
+
+  it('does not show a kit’s cable that is too thick for its new terminal', () => {
+    const largeProject = orderKit(buildProject({ appliances: [buildAppliance({ watts: 1000 })] }));
+
+    const { cables } = buildPlan({ ...largeProject, appliances: [buildAppliance({ watts: 10 })] });
+
+    expect(getById(cables, CABLE_ID).gaugeMm2).toBe(1.5);
+  });
+
   it('lists the cables that the kit lacks', () => {
     const plan = buildPlan(editAppliance(project, 'toiletFan', { enabled: true }));
     const { label } = getById(plan.cables, 'appliance:toiletFan:positive');
@@ -94,10 +111,11 @@ describe('paid supporting parts', () => {
   });
 
   it.each([
-    ['budget', 'premium'],
-    ['premium', 'budget'],
-  ])('keep a %s distribution after a change to %s', (systemTier, newTier) => {
-    const project = payForCart(buildProject({ systemTier }));
+    ['budget', 'gas', 'premium'],
+    ['budget', 'induction', 'premium'],
+    ['premium', 'gas', 'budget'],
+  ])('keep a %s %s van’s distribution after a change to %s', (systemTier, cooking, newTier) => {
+    const project = payForCart(buildProject({ systemTier, cooking }));
 
     expect(listParts(buildPlan({ ...project, systemTier: newTier }))).toBe(
       listParts(buildPlan(project)),

@@ -4,8 +4,9 @@ import type { OrderedCable } from '../project/project.schema';
 import { calculateAmpacityA, calculateAreaMm2, createSize, type CableSize } from './cableSize';
 import { describeRoute } from './cableText';
 import type { Draft } from './draft';
+import { findMaxGaugeMm2, type Connector } from './ports';
 import { DERATING } from './standards';
-import type { Cable } from './wiring.types';
+import type { Cable, Termination } from './wiring.types';
 
 type Size = Pick<CableSize, 'gaugeMm2' | 'conductorCount'>;
 
@@ -18,16 +19,37 @@ export function isThinner(size: Size, otherSize: Size): boolean {
   );
 }
 
-/** Returns the size of the kit's cable where it exceeds `requiredSize`: the builder fits that one. */
+/** An `ordered` termination is absent from a kit that predates the field. */
+function isSameTermination(
+  ordered: OrderedCable['fromTermination'],
+  { kind, stud }: Termination,
+): boolean {
+  return !ordered || (ordered.kind === kind && (ordered.stud ?? null) === stud);
+}
+
+/** Tests whether the kit's cable has other ends than `cable`, or is too thick for its terminals. */
+export function hasWrongEnds(ordered: OrderedCable, cable: Cable): boolean {
+  return (
+    !isSameTermination(ordered.fromTermination, cable.fromTermination) ||
+    !isSameTermination(ordered.toTermination, cable.toTermination) ||
+    isThinner(cable, ordered)
+  );
+}
+
+/** Returns the size of the kit's cable where it exceeds `requiredSize` and fits `connectors`. */
 export function applyOrderedSize(
   draft: Draft,
   cableId: string,
   requiredSize: CableSize,
+  connectors: readonly Connector[],
 ): CableSize {
   const ordered = draft.orderedCablesById.get(cableId);
   if (!ordered?.gaugeMm2 || requiredSize.gaugeMm2 === null) return requiredSize;
   const { gaugeMm2, conductorCount } = ordered;
-  return isThinner(requiredSize, ordered) && !isThinner(ordered, requiredSize)
+  const fitsConnectors =
+    gaugeMm2 <= findMaxGaugeMm2(connectors) &&
+    (conductorCount === 1 || connectors.every(({ kind }) => kind === 'stud'));
+  return fitsConnectors && isThinner(requiredSize, ordered) && !isThinner(ordered, requiredSize)
     ? createSize({ gaugeMm2, conductorCount }, 'orderedKit')
     : requiredSize;
 }
@@ -69,6 +91,18 @@ function diagnoseOrderedCable(cable: Cable, ordered: OrderedCable): Diagnostic[]
         severity: 'warning',
         message: `${cable.label} (${describeRoute(cable)}) is now ${formatLength(cable.lengthM)}, but the one in your kit is ${formatLength(ordered.lengthM)}.`,
         remedy: 'Shorten the route or replace the whole cable. Do not join a piece on.',
+        runId,
+      },
+    ];
+  }
+  if (hasWrongEnds(ordered, cable)) {
+    return [
+      {
+        code: 'orderedCableEndsChanged',
+        severity: 'warning',
+        message: `The ${cable.label} in your kit (${describeRoute(cable)}) no longer fits its terminals.`,
+        remedy:
+          'Undo your change, or remake it as the cable table shows. Never drill out a lug or use one with a larger hole.',
         runId,
       },
     ];

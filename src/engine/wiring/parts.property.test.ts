@@ -124,18 +124,21 @@ describe('the supporting parts of any project', () => {
   it('buy enough bars for the highest stud that each busbar uses', () => {
     const violations = findViolations('components', ({ sku, qty, item }, { nodes }) => {
       if (item.category !== 'busbar' && item.category !== 'distributor') return false;
-      const barCounts = nodes
-        .filter((node) => node.sku === sku)
-        .map(({ terminals }) => {
-          const highestStud = Math.max(
-            ...terminals.map(({ id }) => Number(id.replace('stud', '')) || 0),
-          );
-          return Math.ceil(highestStud / (item.specifications.studCount ?? 4));
-        });
+      const countBars = (nodeId) => {
+        const node = nodes.find((candidate) => candidate.id === nodeId && candidate.sku === sku);
+        const studNumbers = node?.terminals.map(({ id }) => Number(id.replace('stud', '')) || 0);
+        return Math.ceil(
+          Math.max(0, ...(studNumbers ?? [])) / (item.specifications.studCount ?? 4),
+        );
+      };
       // A Lynx unit contains both poles.
+      const countUnits = (positiveId, negativeId) =>
+        item.category === 'busbar'
+          ? countBars(positiveId) + countBars(negativeId)
+          : Math.max(countBars(positiveId), countBars(negativeId));
       return (
         qty <
-        (item.category === 'busbar' ? barCounts.reduce((a, b) => a + b) : Math.max(...barCounts))
+        countUnits('positiveBusbar', 'negativeBusbar') + countUnits('bankPositive', 'bankNegative')
       );
     });
 

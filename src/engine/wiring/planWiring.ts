@@ -6,7 +6,7 @@ import { createDraft } from './draft';
 import { assignCableLabels, diagnoseOrderedKit } from './orderedKit';
 import { connectSystem } from './topology';
 import type { Circuit, CircuitId, Wiring } from './wiring.types';
-import { diagnoseHookupLoad, diagnoseRedRuns } from './wiringDiagnostics';
+import { diagnoseHookupLoad, diagnoseRedRuns, diagnoseSolarLimit } from './wiringDiagnostics';
 
 const CIRCUITS: readonly Circuit[] = [
   { id: 'battery', name: 'Battery' },
@@ -75,6 +75,7 @@ export function planWiring(project: Project, system: SelectedSystem, catalogue: 
       ...diagnoseRedRuns(cables, runs),
       ...diagnoseOrderedKit(draft, cables),
       ...diagnoseHookupLoad(project),
+      ...diagnoseSolarLimit(system),
     ],
   };
 }

@@ -14,6 +14,8 @@ export const CABLE_SIZES = [
   { gaugeMm2: 120, ampacityA: 400 },
 ];
 
+export const MAX_GAUGE_MM2 = Math.max(...CABLE_SIZES.map(({ gaugeMm2 }) => gaugeMm2));
+
 export const COPPER_RESISTIVITY_OHM_MM2_PER_M = 0.0172;
 export const MAX_DROP_PCT = 3;
 

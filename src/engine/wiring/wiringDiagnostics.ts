@@ -1,7 +1,9 @@
+import type { SelectedSystem } from '../components/selectedSystem.types';
 import type { Diagnostic } from '../diagnostic.types';
 import { calculateLoads } from '../energy/loads';
 import { formatNumber } from '../format';
 import type { Project } from '../project/project.schema';
+import { calculateChargeLimits } from './chargeLimits';
 import { MAINS_CIRCUITS, MAINS_VOLTAGE_V } from './standards';
 import type { Cable, CableFault, Run } from './wiring.types';
 
@@ -22,7 +24,10 @@ export function diagnoseRedRuns(cables: readonly Cable[], runs: readonly Run[]):
     code: 'noValidGauge',
     severity: 'error',
     message: `No cable fits “${run.name}”. ${fault.cause}`,
-    remedy: fault.remedy,
+    remedy:
+      run.circuitId === 'alternator'
+        ? `${fault.remedy} A smaller DC-DC charger allows a longer run.`
+        : fault.remedy,
     runId: run.id,
   }));
 }
@@ -42,6 +47,19 @@ export function diagnoseHookupLoad({ appliances }: Project): Diagnostic[] {
       severity: 'warning',
       message: `Your 230 V appliances can draw ${formatNumber(powerW)} W at once, and the sockets’ ${breakerA} A breaker trips above ${formatNumber(maxPowerW)} W.`,
       remedy: 'Use the large appliances one at a time, or choose lower-power ones.',
+    },
+  ];
+}
+
+export function diagnoseSolarLimit(system: SelectedSystem): Diagnostic[] {
+  if (!system.solar || calculateChargeLimits(system).solarA > 0) return [];
+  return [
+    {
+      code: 'noChargeCurrentForSolar',
+      severity: 'warning',
+      role: 'battery',
+      message: `Your battery accepts ${formatNumber(system.bank.maxChargeA, 1)} A of charge. A charger that cannot be turned down takes all of that, which leaves none for solar.`,
+      remedy: 'Choose a smaller DC-DC or mains charger, or a battery that accepts more current.',
     },
   ];
 }

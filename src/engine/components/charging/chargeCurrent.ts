@@ -28,7 +28,7 @@ export function checkChargeCurrent(bank: BatteryBank, chargeCurrentA: number): D
       severity: 'info',
       role: 'battery',
       message: `Your chargers can give ${formatAmount(chargeCurrentA, 'A', 1)} together, and the battery should take no more than ${limitText}.`,
-      remedy: `When you set them up, turn them down so that those that run together stay within ${limitText}.`,
+      remedy: `Keep those that run together within ${limitText}. The settings sheet in the fitting guide shows how.`,
     },
   ];
 }

@@ -14,6 +14,11 @@ export interface SolarSizing {
   requirement: SolarRequirement;
 }
 
+const REMOVAL_FIX: Fix = {
+  label: 'Plan without these panels',
+  changes: [{ kind: 'partChoices', partChoices: { solarPanel: null } }],
+};
+
 /** Lists what an upgrade could keep of the current parts, the most first. */
 function listReuseOptions({ catalogue, retained }: SelectionContext): RetainedSolarParts[] {
   const solarPanel = retained.solarPanel
@@ -27,22 +32,11 @@ function listReuseOptions({ catalogue, retained }: SelectionContext): RetainedSo
   ].filter((parts) => parts.solarPanel.length + parts.solarController.length > 0);
 }
 
-/** Offers an array as good as the recommended one, reusing the builder's parts where it can. */
-export function findArrayFix(
+function createArrayFix(
   context: SelectionContext,
-  { recommended, requirement }: SolarSizing,
-): Fix | undefined {
-  if (!recommended) return undefined;
-  const targetW = Math.min(requirement.requiredW, recommended.powerW);
-  const upgrade =
-    listReuseOptions(context)
-      .flatMap((parts) => findSolarSystem(context, parts, requirement) ?? [])
-      .find(
-        (solar) =>
-          solar.powerW >= targetW && fitsRoof(solar, requirement) && countSolarFaults(solar) === 0,
-      ) ?? recommended;
-  const { panel, panelCount, controller } = upgrade;
-  const isRecommended = upgrade === recommended;
+  { panel, panelCount, controller }: SolarSystem,
+  isRecommended: boolean,
+): Fix {
   return {
     label: `Switch to ${panelCount} × ${formatAmount(panel.specifications.ratedPowerW, 'W')} of solar`,
     changes: [
@@ -59,6 +53,26 @@ export function findArrayFix(
       }),
     ],
   };
+}
+
+/** Offers an array as good as the recommended one, reusing the builder's parts where it can. */
+export function findArrayFix(
+  context: SelectionContext,
+  { solar, recommended, requirement }: SolarSizing,
+): Fix | undefined {
+  const targetW = Math.min(requirement.requiredW, recommended?.powerW ?? 0);
+  const reusedArray = listReuseOptions(context)
+    .flatMap((parts) => findSolarSystem(context, parts, requirement) ?? [])
+    .find(
+      (array) =>
+        array.powerW >= targetW && fitsRoof(array, requirement) && countSolarFaults(array) === 0,
+    );
+  if (reusedArray) return createArrayFix(context, reusedArray, false);
+  if (recommended) return createArrayFix(context, recommended, true);
+
+  // No array fits the roof, or none is needed. Paid panels stay in the plan.
+  const isPaid = context.project.orderedLines.some(({ sku }) => sku === solar?.panel.sku);
+  return isPaid ? undefined : REMOVAL_FIX;
 }
 
 /** Offers a controller that suits the current panels, else another array. */

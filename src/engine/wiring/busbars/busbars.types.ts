@@ -7,6 +7,8 @@ export interface BusbarRequirement {
   poles: Record<Pole, { id: string; name: string; branchCount: number }>;
   /** The branches whose fuse a Lynx Distributor can hold. */
   megaFuseCount: number;
+  /** The thickest branch cable, where the branches are sized before the busbars. */
+  largestGaugeMm2?: number;
   mainFuseA: number;
   reason: string;
 }

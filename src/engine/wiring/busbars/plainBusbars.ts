@@ -10,11 +10,20 @@ interface BarAssembly {
   bar: ItemOf<'busbar'>;
   barCount: number;
   link: ItemOf<'accessory'>;
+  unpaidPence: number;
 }
 
 const STUDS_PER_LINK = 2;
 
-function selectAssembly(draft: Draft, cableCount: number, mainFuseA: number): BarAssembly {
+/** Selects the cheapest bars that give every cable of `pole` its own stud. */
+export function selectBarAssembly(
+  draft: Draft,
+  requirement: BusbarRequirement,
+  pole: Pole,
+): BarAssembly {
+  const { kind, poles, mainFuseA, largestGaugeMm2 = 0 } = requirement;
+  const bondCount = kind === 'busbar' && pole === 'negative' ? 1 : 0;
+  const cableCount = 1 + poles[pole].branchCount + bondCount;
   const link = selectPartOfType(
     draft,
     'accessory',
@@ -22,13 +31,20 @@ function selectAssembly(draft: Draft, cableCount: number, mainFuseA: number): Ba
     ({ ratingValue }) => ratingValue >= mainFuseA,
   );
   const assemblies = listItems(draft.catalogue, 'busbar')
-    .filter(({ specifications }) => specifications.continuousCurrentA >= mainFuseA)
+    .filter(
+      ({ specifications: { continuousCurrentA, terminalStud } }) =>
+        continuousCurrentA >= mainFuseA && createStud(terminalStud).maxGaugeMm2 >= largestGaugeMm2,
+    )
     .map((bar) => {
       const freeStudsPerBar = bar.specifications.studCount - STUDS_PER_LINK;
-      return { bar, link, barCount: Math.ceil((cableCount - STUDS_PER_LINK) / freeStudsPerBar) };
+      const barCount = Math.ceil((cableCount - STUDS_PER_LINK) / freeStudsPerBar);
+      const unpaidPence =
+        calculateUnpaidPence(draft, bar, barCount) +
+        calculateUnpaidPence(draft, link, barCount - 1);
+      return { bar, barCount, link, unpaidPence };
     });
-  const cheapest = findMinimum(assemblies, ({ bar, barCount }) => [
-    calculateUnpaidPence(draft, bar, barCount) + calculateUnpaidPence(draft, link, barCount - 1),
+  const cheapest = findMinimum(assemblies, ({ bar, barCount, unpaidPence }) => [
+    unpaidPence,
     barCount * bar.specifications.studCount,
     barCount,
   ]);
@@ -69,11 +85,14 @@ function addAssemblyComponents(
 }
 
 /** Adds the busbar of `pole`, and returns a function that takes its next free stud. */
-function addPole(draft: Draft, requirement: BusbarRequirement, pole: Pole): () => Port {
-  const { kind, poles, mainFuseA } = requirement;
-  const { id, name, branchCount } = poles[pole];
-  const bondCount = kind === 'busbar' && pole === 'negative' ? 1 : 0;
-  const assembly = selectAssembly(draft, 1 + branchCount + bondCount, mainFuseA);
+function addPole(
+  draft: Draft,
+  requirement: BusbarRequirement,
+  pole: Pole,
+  assembly: BarAssembly,
+): () => Port {
+  const { kind, poles } = requirement;
+  const { id, name } = poles[pole];
   addAssemblyComponents(draft, assembly, requirement);
 
   const { bar, barCount } = assembly;
@@ -91,11 +110,14 @@ function addPole(draft: Draft, requirement: BusbarRequirement, pole: Pole): () =
   };
 }
 
-/** Adds the cheapest pair of busbars that gives every cable its own stud. */
-export function addPlainBusbars(draft: Draft, requirement: BusbarRequirement): Busbars {
+export function addPlainBusbars(
+  draft: Draft,
+  requirement: BusbarRequirement,
+  assemblies: Record<Pole, BarAssembly>,
+): Busbars {
   const takePort = {
-    positive: addPole(draft, requirement, 'positive'),
-    negative: addPole(draft, requirement, 'negative'),
+    positive: addPole(draft, requirement, 'positive', assemblies.positive),
+    negative: addPole(draft, requirement, 'negative', assemblies.negative),
   };
   return {
     main: { positive: takePort.positive(), negative: takePort.negative() },

@@ -89,7 +89,8 @@ export function connectBatteries(
   const fuse = selectBatteryFuse(draft, 'battery1', { currentA: load.currentA, minRatingA: 0 });
   for (const { positive, negative } of batteries) {
     const { id, name } = positive.node;
-    const feed = createFeed(draft, { id, name, run, load, fuse });
+    const connectors = [positive.connector, commonPoint.main.positive.connector];
+    const feed = createFeed(draft, { id, name, run, load, fuse }, { connectors });
     addFusedPositive(draft, feed, {
       source: positive,
       target: commonPoint.takeBranchPort('positive'),

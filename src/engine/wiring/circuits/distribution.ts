@@ -11,7 +11,7 @@ export function addDistribution(
   mainFuseA: number,
 ): Busbars {
   const isHeldByLynx = ({ feed }: Branch): boolean =>
-    draft.usesLynx && feed.fuse?.family === 'mega';
+    draft.usesDistributor && feed.fuse?.family === 'mega';
   const lynxBranches = branches.filter(isHeldByLynx);
   const otherBranches = branches.filter((branch) => !isHeldByLynx(branch));
   const starterReturnCount = draft.system.dcdcCharger.specifications.isolated ? 0 : 1;
@@ -24,6 +24,7 @@ export function addDistribution(
       negative: { id: 'negativeBusbar', name: 'Negative busbar', branchCount: negativeCount },
     },
     megaFuseCount: lynxBranches.length,
+    largestGaugeMm2: Math.max(...branches.map(({ feed }) => feed.size.gaugeMm2 ?? 0)),
     mainFuseA,
     reason: `Shares the battery’s power between your ${branches.length} main circuits, with a stud for every cable.`,
   });

@@ -1,3 +1,4 @@
+import { clamp } from '../../clamp';
 import type { Branch } from '../branches';
 import { addCable } from '../cables';
 import { createSize, type CableSize } from '../cableSize';
@@ -19,9 +20,10 @@ interface EarthedParts {
   inverter: Branch | null;
 }
 
-/** A 12 V fault to the case returns through this bond, so it is half of the DC cable or more. */
+/** A 12 V fault to the case returns through this bond: half of the DC cable, if its lug exists. */
 function selectCaseBondSize({ gaugeMm2, conductorCount }: CableSize): CableSize {
-  const minGaugeMm2 = Math.max(EARTH_BOND_MM2, ((gaugeMm2 ?? 0) * conductorCount) / 2);
+  const halfAreaMm2 = ((gaugeMm2 ?? 0) * conductorCount) / 2;
+  const minGaugeMm2 = clamp(halfAreaMm2, EARTH_BOND_MM2, INVERTER_CASE_STUD.maxGaugeMm2);
   const bondMm2 = CABLE_SIZES.find((size) => size.gaugeMm2 >= minGaugeMm2)?.gaugeMm2 ?? minGaugeMm2;
   const gaugeLimit = bondMm2 > EARTH_BOND_MM2 ? 'faultCurrent' : 'minimumSize';
   return createSize({ gaugeMm2: bondMm2, conductorCount: 1 }, gaugeLimit);

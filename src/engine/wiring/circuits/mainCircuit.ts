@@ -99,7 +99,12 @@ export function connectMainCircuit(draft: Draft, circuit: MainCircuit): CableSiz
   const feed = createFeed(
     draft,
     { id: 'main', name: 'Main', run: fusedRun, load, fuse },
-    { lengthM, allowsPair: true },
+    {
+      connectors: [bank.positive.connector, distribution.positive.connector],
+      lengthM,
+      spansTwoRuns: true,
+      allowsPair: true,
+    },
   );
   const { size } = feed;
 

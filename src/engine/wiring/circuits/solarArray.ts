@@ -38,8 +38,10 @@ function selectPvSize(load: CableLoad, lengthM: number): CableSize {
   return selectCableSize({
     load,
     lengthM,
+    spansTwoRuns: true,
     minAmpacityA: load.currentA,
     minGaugeMm2: MIN_PV_GAUGE_MM2,
+    maxGaugeMm2: MC4.maxGaugeMm2,
   });
 }
 

@@ -1,7 +1,7 @@
 import type { ItemOf } from '../../catalogue/catalogue';
 import type { SolarSystem } from '../../components/selectedSystem.types';
 import { calculateColdVoltageV } from '../../components/solar/panelLayout';
-import { formatCount, formatNumber } from '../../format';
+import { formatNumber } from '../../format';
 import type { Draft } from '../draft';
 import { addComponent, selectPartOfType, type PartType } from '../parts';
 import { PV_CURRENT_FACTOR } from '../standards';
@@ -57,7 +57,7 @@ export function addRoofComponents(draft: Draft, { panelCount, parallelCount }: S
     'panelMount',
     panelCount,
     'Panel mounts',
-    `Fix your ${formatCount(panelCount, 'panel')} to the roof, with an air gap for cooling.`,
+    'Each set fixes one panel to the roof, with an air gap for cooling.',
   );
   addPart(
     'roofGland',

@@ -13,8 +13,8 @@ const STARTER_BATTERY_STUD = createStud('M8');
 
 /** Sizes the DC-DC charger's input. */
 export function createStarterFeed(draft: Draft): Feed {
-  const { maxInputCurrentA, designFuseA, manualFuseMaxA, manualCable } =
-    draft.system.dcdcCharger.specifications;
+  const { specifications } = draft.system.dcdcCharger;
+  const { maxInputCurrentA, designFuseA, manualFuseMaxA, manualCable } = specifications;
   const run = addRun(draft, {
     id: 'starter',
     name: 'Starter battery to DC-DC charger',
@@ -32,7 +32,7 @@ export function createStarterFeed(draft: Draft): Feed {
   return createFeed(
     draft,
     { id: 'starter', name: 'Starter battery', run, load, fuse },
-    { makerCables: manualCable },
+    { connectors: [getConnector(specifications)], makerCables: manualCable },
   );
 }
 

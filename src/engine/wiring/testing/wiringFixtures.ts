@@ -19,12 +19,14 @@ export function getById<T extends { id: string }>(values: readonly T[], id: stri
 export function orderKit(project: Project): Project {
   const orderedCables = planSystem(project, testCatalogue)
     .cables.filter(({ supplied }) => !supplied)
-    .map(({ id, label, lengthM, gaugeMm2, conductorCount }) => ({
+    .map(({ id, label, lengthM, gaugeMm2, conductorCount, fromTermination, toTermination }) => ({
       id,
       label,
       lengthM,
       gaugeMm2,
       conductorCount,
+      fromTermination,
+      toTermination,
     }));
   return { ...project, schematicUnlocked: true, orderedCables };
 }
