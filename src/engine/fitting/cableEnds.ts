@@ -1,6 +1,6 @@
 import { describeTermination, formatDefiniteName } from '../wiring/cableText';
 import type { Cable, Terminal, Termination } from '../wiring/wiring.types';
-import { isBatteryNode, type PlanIndex } from './planIndex';
+import { isBankNegative, isBatteryNode, type PlanIndex } from './planIndex';
 import { findVerifiedTorqueNm } from './torque';
 
 export interface CableEnd {
@@ -60,6 +60,19 @@ function describeConnection(index: PlanIndex, end: CableEnd, sharesFuseStud: boo
   }
 }
 
+/** Returns when the battery end of `cable` is connected, or null if that is in its own step. */
+function findDeferredConnection(index: PlanIndex, cable: Cable): string | null {
+  if (isBankNegative(index, cable)) return 'once the fuses are in';
+  const isBatteryPositive =
+    cable.conductorType === 'positive' && isBatteryNode(index, cable.fromNode);
+  return isBatteryPositive ? 'when you fit its fuse' : null;
+}
+
+export function describeDeferredConnection(index: PlanIndex, cable: Cable): string {
+  const { from } = getCableEnds(cable);
+  return `Untape ${cable.label} and fit its lug to ${describeTerminal(from)}. ${describeTightening(index, from)}`;
+}
+
 /** Lists an instruction for each end. The source end comes last, so that a loose end is never live. */
 export function listConnections(index: PlanIndex, cable: Cable): string[] {
   const { from, to } = getCableEnds(cable);
@@ -74,12 +87,11 @@ export function listConnections(index: PlanIndex, cable: Cable): string[] {
   const holder = index.itemsByNodeId.get(cable.toNode);
   const endsAtBoltedFuse =
     holder?.category === 'fuseHolder' && holder.specifications.fuseFamily !== 'blade';
-  // A battery's positive is connected in its fuse's step, so that the holder is dead until then.
-  const isDeferred = cable.conductorType === 'positive' && isBatteryNode(index, cable.fromNode);
+  const laterStep = findDeferredConnection(index, cable);
   return [
     describeConnection(index, to, endsAtBoltedFuse),
-    isDeferred
-      ? `Tape over the ${describeTermination(from.termination)} at the other end and leave it loose. It goes on ${describeTerminal(from)} later, when you fit its fuse.`
+    laterStep
+      ? `Tape over the ${describeTermination(from.termination)} at the other end and leave it loose. It goes on ${describeTerminal(from)} later, ${laterStep}.`
       : describeConnection(index, from, startsAtBoltedFuse),
   ];
 }

@@ -20,6 +20,10 @@ const NOTES_BY_CABLE_ID = new Map([
     'gxDevice:positive',
     'Join it to the power lead that comes with the Cerbo GX, and keep that lead’s own fuse.',
   ],
+  [
+    'allowToCharge:inverter',
+    'Wired this way, the BMS also stops the inverter whenever it stops charging, as in a frost. The inverter’s manual shows how to stop only its charger.',
+  ],
   ['data:bms', 'Put the supplied terminators in the two VE.Can sockets that stay empty.'],
 ]);
 

@@ -1,6 +1,6 @@
 import { formatLength } from '../format';
 import { describeRoute, describeTermination, formatGauge } from '../wiring/cableText';
-import { isThinner } from '../wiring/orderedKit';
+import { hasWrongEnds, isThinner } from '../wiring/orderedKit';
 import type { Cable, CableColour, CircuitId } from '../wiring/wiring.types';
 import { listConnections } from './cableEnds';
 import { listCableNotes } from './cableNotes';
@@ -58,8 +58,12 @@ function summariseCable(cable: Cable): string {
 function findCableWarning(index: PlanIndex, cable: Cable): string | undefined {
   if (cable.fault) return `Do not fit this cable yet. ${cable.fault.cause} ${cable.fault.remedy}`;
   const ordered = index.orderedCablesById.get(cable.id);
-  return ordered && isThinner(ordered, cable)
-    ? `The ${cable.label} in your kit is too thin for your plan as it is now. Use ${formatGauge(cable)} instead.`
+  if (!ordered) return undefined;
+  if (isThinner(ordered, cable)) {
+    return `The ${cable.label} in your kit is too thin for your plan as it is now. Use ${formatGauge(cable)} instead.`;
+  }
+  return hasWrongEnds(ordered, cable)
+    ? `The ${cable.label} in your kit no longer fits its terminals. Remake it with the size and ends in this step.`
     : undefined;
 }
 

@@ -72,6 +72,15 @@ describe('the fitting guide of any project', () => {
     expect(pairs).toEqual([]);
   });
 
+  it('connects the batteries’ negatives after every leisure fuse and before the power-up', () => {
+    const pairs = findMisorderedPairs(({ fuses }) => [
+      ...fuses.filter(({ id }) => id !== 'fuse:starter').map(({ id }) => [id, 'connect:negatives']),
+      ['connect:negatives', 'powerUp'],
+    ]);
+
+    expect(pairs).toEqual([]);
+  });
+
   it('powers the solar controller from the battery before any panel is connected', () => {
     const pairs = findMisorderedPairs(({ cables }) =>
       cables
@@ -125,7 +134,7 @@ describe('a cable step', () => {
     );
   });
 
-  it.each(['main:positive', 'starter:lead'])(
+  it.each(['main:positive', 'main:negative', 'starter:lead'])(
     'keeps %s off its battery until the fuse is fitted',
     (cableId) => {
       expect(getText(buildSteps(), `cable:${cableId}`)).toContain('leave it loose');
@@ -158,12 +167,30 @@ describe('a battery’s fuse step', () => {
     const steps = buildSteps({ partChoices: { battery: buildChoice('BAT512130620') } });
 
     expect(getById(steps, 'fuse:main').instructions.at(-1)).toBe(
-      'Last, untape W1 and fit its lug to “+” on the battery. Tighten to 10 Nm.',
+      'Untape W1 and fit its lug to “+” on the battery. Tighten to 10 Nm.',
+    );
+  });
+});
+
+describe('the starter battery’s fuse step', () => {
+  it('has the negative clamp off throughout', () => {
+    expect(getText(buildSteps(), 'fuse:starter')).toMatch(
+      /^Take the clamp off.*refit the − clamp\.$/,
     );
   });
 });
 
 describe('the first power-up', () => {
+  it('connects the negative of each parallel battery', () => {
+    const text = getText(buildSteps({ usage: 'offgrid' }), 'connect:negatives');
+
+    expect(text.match(/“−” on battery \d/g)).toEqual([
+      '“−” on battery 1',
+      '“−” on battery 2',
+      '“−” on battery 3',
+    ]);
+  });
+
   it.each([
     ['an inverter', { usage: 'offgrid' }, true],
     ['an inverter behind a Lynx Smart BMS', { usage: 'offgrid', systemTier: 'topspec' }, false],

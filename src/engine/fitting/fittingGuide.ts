@@ -1,5 +1,6 @@
 import type { Plan } from '../plan.types';
 import type { Project } from '../project/project.schema';
+import { createBankNegativesStep } from './bankNegativesStep';
 import { createCableStep } from './cableSteps';
 import { listCommissioningSteps } from './commissioningSteps';
 import type { FittingGuide, FittingPhase } from './fitting.types';
@@ -34,6 +35,7 @@ export function buildFittingGuide(project: Project, plan: Plan): FittingGuide {
     ...listMountingSteps(plan),
     ...plan.cables.map((cable) => createCableStep(index, cable)),
     ...listFuseSteps(index, plan.fuses),
+    createBankNegativesStep(index, plan),
     ...listPowerUpSteps(system, settingsSheet),
     ...(system.solar ? listSolarStartSteps(system.solar) : []),
     ...listCommissioningSteps(plan),

@@ -1,7 +1,7 @@
-import { formatDefiniteName, formatInlineName, FUSE_FAMILY_NAMES } from '../wiring/cableText';
-import type { Cable, Fuse, NodeKind, WiringNode } from '../wiring/wiring.types';
+import { formatInlineName, FUSE_FAMILY_NAMES } from '../wiring/cableText';
+import type { Cable, Fuse, NodeKind } from '../wiring/wiring.types';
 import {
-  describeTerminal,
+  describeDeferredConnection,
   describeTightening,
   getCableEnds,
   MANUAL_TORQUE_INSTRUCTION,
@@ -10,15 +10,12 @@ import { listCableFacts } from './cableSteps';
 import { createStep } from './createStep';
 import type { FittingStep } from './fitting.types';
 import { findSourceNode, isBatteryNode, type PlanIndex } from './planIndex';
+import { listPolarityChecks, type CheckedCircuit } from './polarityChecks';
 
-interface FusedCircuit {
+interface FusedCircuit extends CheckedCircuit {
   fuse: Fuse;
-  cable: Cable;
-  /** Absent for the shunt's supply wire. */
-  negative: Cable | undefined;
   /** The unfused lead to the fuse's own holder, where it has one. */
   lead: Cable | undefined;
-  source: WiringNode;
 }
 
 /** The batteries' fuses go in last, so that every other holder is dead while it is worked on. */
@@ -32,35 +29,10 @@ const SOURCE_ORDER: readonly NodeKind[] = [
 
 const LIVE_SOURCE_WARNINGS: Partial<Record<NodeKind, string>> = {
   battery:
-    'The + terminal is live: never let a tool touch it and the van at once. Keep the isolator off.',
+    'Never let a tool touch both terminals. Keep the − terminal covered, its cable loose and the isolator off.',
   starterBattery:
     'The + terminal is live: never let a tool touch it and the van at once. Keep the engine off.',
 };
-
-function describeTarget(cable: Cable): string {
-  return describeTerminal(getCableEnds(cable).to);
-}
-
-function listVoltageChecks({ cable, source }: FusedCircuit): string[] {
-  return [
-    `Follow ${cable.label} by hand. It must end at ${describeTarget(cable)}.`,
-    `Set the meter to DC volts, with its red lead in the V socket. Put the red probe on “+” of ${formatDefiniteName(source.name)}, and the black probe on bare chassis.`,
-    'It must show the battery’s voltage with no minus sign. If it shows zero or a minus sign, the black cable is loose or on the wrong terminal: stop and correct it.',
-  ];
-}
-
-/** The chassis bond makes the body a reference for the negative pole all over the van. */
-function listContinuityChecks({ cable, negative }: FusedCircuit): string[] {
-  return [
-    'With the isolator and every appliance off, set the meter to continuity and hold one probe on bare chassis.',
-    ...(negative
-      ? [
-          `Touch the other probe to ${describeTarget(negative)}, where black ${negative.label} ends. The meter must beep.`,
-        ]
-      : []),
-    `Touch the other probe to ${describeTarget(cable)}, where red ${cable.label} ends. A brief chirp is normal. A steady beep means swapped cables or a short circuit: stop and find it.`,
-  ];
-}
 
 function listFuseInstructions(index: PlanIndex, { fuse, cable }: FusedCircuit): string[] {
   const preparation = `Check that the fuse is marked ${fuse.ratingA} A. It goes where ${cable.label} starts: ${formatInlineName(fuse.position)}.`;
@@ -81,11 +53,18 @@ function listFuseInstructions(index: PlanIndex, { fuse, cable }: FusedCircuit): 
   }
 }
 
-function listBatteryConnection(index: PlanIndex, { lead }: FusedCircuit): string[] {
-  if (!lead || !isBatteryNode(index, lead.fromNode)) return [];
-  const { from } = getCableEnds(lead);
+/** With a battery's negative off, a tool that slips from its positive to the van carries no current. */
+function listFittingInstructions(index: PlanIndex, circuit: FusedCircuit): string[] {
+  const { lead, source } = circuit;
+  const instructions = listFuseInstructions(index, circuit);
+  if (lead && isBatteryNode(index, source.id)) {
+    instructions.push(describeDeferredConnection(index, lead));
+  }
+  if (source.kind !== 'starterBattery') return instructions;
   return [
-    `Last, untape ${lead.label} and fit its lug to ${describeTerminal(from)}. ${describeTightening(index, from)}`,
+    'Take the clamp off the starter battery’s − terminal, as your van’s handbook describes, so that no cable is left on that terminal.',
+    ...instructions,
+    'Cover the + terminal, then refit the − clamp.',
   ];
 }
 
@@ -103,9 +82,7 @@ function createCircuitSteps(index: PlanIndex, circuit: FusedCircuit): FittingSte
       kind: 'check',
       title: `Check polarity: ${formatInlineName(fuse.protects)} circuit`,
       summary: `Meter check before ${fuse.label}`,
-      instructions: isBatteryNode(index, source.id)
-        ? listVoltageChecks(circuit)
-        : listContinuityChecks(circuit),
+      instructions: listPolarityChecks(circuit),
       facts: listCableFacts(cable),
     }),
     createStep({
@@ -115,10 +92,7 @@ function createCircuitSteps(index: PlanIndex, circuit: FusedCircuit): FittingSte
       label: fuse.label,
       title: `Fit the ${formatInlineName(fuse.protects)} fuse`,
       summary: `${fuse.ratingA} A ${FUSE_FAMILY_NAMES[fuse.family]}`,
-      instructions: [
-        ...listFuseInstructions(index, circuit),
-        ...listBatteryConnection(index, circuit),
-      ],
+      instructions: listFittingInstructions(index, circuit),
       warning: LIVE_SOURCE_WARNINGS[source.kind] ?? null,
       facts: [...listCableFacts(cable), fuse.ratingA, fuse.family],
     }),

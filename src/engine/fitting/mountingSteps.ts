@@ -28,7 +28,7 @@ function createBatteryStep({ bank: { item, count } }: SelectedSystem): FittingSt
     instructions: [
       ...(count > 1
         ? [
-            'Charge each battery fully on its own first. Batteries at different voltages push a large current into each other when joined.',
+            'Charge each battery fully on its own first, as its manual describes. Batteries at different voltages push a large current into each other when joined.',
           ]
         : []),
       selfHeating
@@ -41,13 +41,27 @@ function createBatteryStep({ bank: { item, count } }: SelectedSystem): FittingSt
   });
 }
 
+function listBusbarNotes({ components }: Plan): string[] {
+  const items = components
+    .filter(({ role }) => role === 'busbar' || role === 'distributor')
+    .map(({ item }) => item);
+  const lynxUnits = items.filter((item) => item.category === 'distributor');
+  return [
+    lynxUnits.length > 0 &&
+      'Each Lynx unit holds a positive and a negative bar. Where the diagram shows several as one busbar, bolt them end to end. Positions count from the left, across all of them.',
+    lynxUnits.some(({ specifications }) => specifications.fuseFamily) &&
+      'In a Lynx Distributor, a lead to a separate holder goes on the bolt that is on the positive bar itself, and that position takes no fuse.',
+    items.some(({ category }) => category === 'busbar') &&
+      'Busbar studs count from the left, along the whole busbar.',
+    items.some(({ category }) => category === 'accessory') &&
+      'Where a busbar has several bars, link the last stud of each to the first stud of the next. The diagram shows how many each pole has.',
+  ].filter((note) => typeof note === 'string');
+}
+
 function createDistributionStep(plan: Plan): FittingStep {
   const nodes = listNodes(plan, 'isolator', 'shunt', 'bms', 'bankBusbar', 'busbar', 'fuseBox');
   const holders = listNodes(plan, 'fuseHolder');
-  const hasLinkedBars = plan.components.some(
-    ({ role, item }) => role === 'busbar' && item.category === 'accessory',
-  );
-  const hasLynx = plan.components.some(({ role }) => role === 'distributor');
+
   return createStep({
     id: 'mount:distribution',
     phaseId: 'mounting',
@@ -56,11 +70,7 @@ function createDistributionStep(plan: Plan): FittingStep {
     instructions: [
       `Lay out ${formatNames(nodes)} beside the battery. The isolator must be easy to reach.`,
       plan.system.bms && 'Bolt the BMS to the left end of the Lynx Distributor, on both poles.',
-      hasLynx
-        ? 'Lynx positions count from the left, across all the Distributors that are bolted together. A lead to a separate holder goes on the bolt that is on the positive bar itself, and that position takes no fuse.'
-        : 'Busbar studs count from the left, along the whole busbar.',
-      hasLinkedBars &&
-        'Where a busbar has several bars, link the last stud of each to the first stud of the next. The diagram shows how many each pole has.',
+      ...listBusbarNotes(plan),
       `Fix each fuse holder within ${LEAD_LENGTH} of the battery or busbar that feeds it. One goes beside the starter battery.`,
       'Turn the isolator off, and leave every holder empty.',
     ].filter((instruction) => typeof instruction === 'string'),

@@ -40,3 +40,8 @@ export function isBatteryNode({ nodesById }: PlanIndex, nodeId: string): boolean
   const kind = nodesById.get(nodeId)?.kind;
   return kind === 'battery' || kind === 'starterBattery';
 }
+
+/** Tests whether `cable` starts on a leisure battery's negative terminal. */
+export function isBankNegative({ nodesById }: PlanIndex, cable: Cable): boolean {
+  return cable.conductorType === 'negative' && nodesById.get(cable.fromNode)?.kind === 'battery';
+}

@@ -9,7 +9,7 @@ export const SETTINGS_STEP_ID = 'settings';
 function listSwitchOnInstructions(system: SelectedSystem): string[] {
   if (needsPrechargeResistor(system)) {
     return [
-      'Clip the pre-charge resistor across the isolator’s two studs. It fills the inverter’s capacitors gently, which prevents a spark.',
+      'Clip the pre-charge resistor across the isolator’s two studs, “Out” first because “In” is live. It fills the inverter’s capacitors gently, which prevents a spark.',
       'Watch the voltage between the busbars. When it stops rising, turn the isolator on and take the resistor off.',
     ];
   }
@@ -31,7 +31,7 @@ export function listPowerUpSteps(
       title: needsPrechargeResistor(system) ? 'Pre-charge and switch on' : 'Switch the battery on',
       summary: 'The first power-up',
       instructions: [
-        'Check that no nut is still finger-tight, that no tool is left in the compartment, and that every appliance is off.',
+        'Check that no tool is left in the compartment, and that every appliance and every device’s own switch is off.',
         ...listSwitchOnInstructions(system),
         'Measure DC volts with the red probe on the positive busbar and the black probe on the negative one. It must show the battery’s voltage, with no minus sign.',
       ],
@@ -45,7 +45,7 @@ export function listPowerUpSteps(
       summary: `${formatCount(devices.length, 'device')} to set up`,
       instructions: [
         'Enter the values on the settings sheet into each device before it charges the battery. Chargers do not come set for lithium.',
-        'A charger that only wakes on its own supply is set as soon as a later step powers it.',
+        'If the DC-DC or mains charger does not respond yet, it is waiting for its own supply. Set it as soon as a later step connects that.',
       ],
       facts: devices.flatMap(({ id, settings }) => [id, ...settings.map(({ value }) => value)]),
     }),

@@ -38,6 +38,7 @@ export function listPreparationSteps(plan: Plan): FittingStep[] {
       instructions: [
         'Take off rings, watches and chains. A lithium battery can melt metal that bridges its terminals.',
         'Follow the steps in order. Every fuse stays out and the isolator stays off until a step says otherwise.',
+        'Before any later change, unplug the hookup, turn the solar isolator and then the battery isolator off, and disconnect the − terminal of every battery, the starter battery’s too.',
         'Keep each product’s manual to hand. Where it differs from this guide, follow the manual.',
         'Book a qualified electrician to inspect and test the 230 V wiring before you use it.',
       ],
