@@ -9,6 +9,19 @@ it('limits charging to the maxChargeA of the bank', () => {
   expect(calculateDailyChargeWh(plan, buildConditions({ drivingMinutesPerDay: 60 }))).toBe(128);
 });
 
+it('drives at the DC-DC current of the settings sheet', () => {
+  const plan = buildForecastPlan({
+    alternatorA: 150,
+    maxChargeA: 52,
+    partChoices: { solarPanel: PANEL_CHOICE },
+  });
+  const calculateChargeWh = (drivingMinutesPerDay) =>
+    calculateDailyChargeWh(plan, buildConditions({ drivingMinutesPerDay }));
+
+  // A 15 A controller and a 50 A charger share 52 A as 12 A and 40 A.
+  expect(calculateChargeWh(60) - calculateChargeWh(0)).toBeCloseTo(40 * 12.8);
+});
+
 it('limits solar to the chargeCurrentA of the controller', () => {
   const plan = buildForecastPlan({
     partChoices: {
