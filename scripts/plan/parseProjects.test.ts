@@ -28,6 +28,15 @@ describe('parseProjects', () => {
     });
   });
 
+  it('enables and numbers appliances that omit enabled and id', () => {
+    const lamp = { name: 'Lamp', kind: 'DC', watts: 5, hoursPerDay: 2 };
+
+    expect(parseProjects([{ ...project, appliances: [lamp, lamp] }])[0]?.appliances).toMatchObject([
+      { id: 'appliances[0]', enabled: true },
+      { id: 'appliances[1]', enabled: true },
+    ]);
+  });
+
   it.each([
     [{ roofAreaM2: 13 }, 'roofAreaM2: must be a number in [0, 12], got 13'],
     [{ roofAreaM2: '2,5' }, 'roofAreaM2: must be a number in [0, 12], got "2,5"'],

@@ -8,6 +8,20 @@ const MAX_REPORTED_ISSUE_COUNT = 20;
 
 const identifiedSchema = z.object({ id: z.string() });
 
+const applianceRecordsSchema = z.looseObject({ appliances: z.array(z.looseObject({})) });
+
+/** A listed appliance is enabled, and identified by its index, unless it says otherwise. */
+function addApplianceDefaults(input: unknown): unknown {
+  const { data } = applianceRecordsSchema.safeParse(input);
+  if (!data) return input;
+  const appliances = data.appliances.map((appliance, index) => ({
+    id: `appliances[${index}]`,
+    enabled: true,
+    ...appliance,
+  }));
+  return { ...data, appliances };
+}
+
 /** A standard appliance keeps its maker's start-up current and fuse when the input omits them. */
 function addMakerFigures(appliance: Appliance): Appliance {
   const standard = appliance.custom ? undefined : findStandardAppliance(appliance.id);
@@ -32,7 +46,7 @@ export function parseProjects(input: unknown): Project[] {
   const projects: Project[] = [];
   const issues: string[] = [];
   input.forEach((projectInput, index) => {
-    const { data, error } = projectSchema.safeParse(projectInput);
+    const { data, error } = projectSchema.safeParse(addApplianceDefaults(projectInput));
     if (error)
       issues.push(...describeIssues(projectInput, index, error).slice(0, MAX_REPORTED_ISSUE_COUNT));
     else projects.push({ ...data, appliances: data.appliances.map(addMakerFigures) });
