@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -19,6 +19,8 @@ export interface ToggleProps {
 
 export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  // The track changes colour at once. Starting the thumb's transition must not delay that frame.
+  const deferredValue = useDeferredValue(value);
 
   return (
     <Pressable
@@ -36,7 +38,7 @@ export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
           style={[
             styles.thumb,
             {
-              transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
+              transform: [{ translateX: deferredValue ? THUMB_TRAVEL : 0 }],
               transitionProperty: 'transform',
               transitionDuration: isMotionReduced ? 0 : TRANSITION_DURATION_MS,
             },
