@@ -8,6 +8,7 @@ from vanloom.database import open_transaction
 from vanloom.migration import build_alembic_config, migrate_database
 from vanloom.projects.queries import load_project_list
 from vanloom.projects.schemas.document import ProjectDocument
+from vanloom.projects.schemas.sync import ProjectListResponse
 
 INSERT_FIRST_REVISION_ROWS = text("""
     WITH new_user AS (
@@ -40,7 +41,7 @@ def test_upgrade_keeps_rows_from_first_revision(empty_database_url):
     migrate_database(empty_database_url)
 
     with open_transaction(empty_database_url) as session:
-        [project] = load_project_list(session, "user-1").items
+        [project] = ProjectListResponse(**load_project_list(session, "user-1")).items
     assert (project.name, project.version) == ("First van", 3)
 
 

@@ -32,6 +32,12 @@ def build_error_response(error: HTTPException) -> JSONResponse:
     return JSONResponse(body, error.status_code, error.headers)
 
 
+def report_database_outage(error: Exception) -> ServiceUnavailableError:
+    """Log the outage, and return the error for the client."""
+    logger.error("database_unavailable", error_type=type(error.__cause__ or error).__name__)
+    return ServiceUnavailableError("The database is unavailable; retry later")
+
+
 async def _handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
     return build_error_response(error)
 
@@ -44,8 +50,7 @@ async def _handle_validation_error(
 
 
 async def _handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
-    logger.error("database_unavailable", error_type=type(error.__cause__ or error).__name__)
-    return build_error_response(ServiceUnavailableError("The database is unavailable; retry later"))
+    return build_error_response(report_database_outage(error))
 
 
 def _build_field_error(details: ErrorDetails) -> FieldError:
@@ -54,5 +59,12 @@ def _build_field_error(details: ErrorDetails) -> FieldError:
     has_field = path and details["type"] != "json_invalid"
     return FieldError(
         field=".".join(map(str, path)) if has_field else str(source),
-        message=details["msg"].removeprefix("Value error, "),
+        message=_describe_cause(details),
     )
+
+
+def _describe_cause(details: ErrorDetails) -> str:
+    # FastAPI leaves a body of any other content type unparsed.
+    if isinstance(details["input"], bytes):
+        return "must be sent with Content-Type: application/json"
+    return details["msg"].removeprefix("Value error, ")

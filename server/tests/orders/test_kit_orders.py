@@ -74,7 +74,15 @@ def test_cancelling_releases_the_kit_materials(buyer, database):
 
 
 @pytest.mark.parametrize(
-    "change", [{"id": "added"}, {"gaugeMm2": 4}, {"lengthM": 3.1}, {"conductorCount": 2}]
+    "change",
+    [
+        {"id": "added"},
+        {"gaugeMm2": 4},
+        {"lengthM": 3.1},
+        {"conductorCount": 2},
+        {"fromTermination": {"kind": "lug", "stud": "M10"}},
+        {"toTermination": {"kind": "ferrule"}},
+    ],
 )
 def test_follow_up_kit_holds_only_the_cable_that_the_first_kit_does_not_cover(
     buyer, gateway, change

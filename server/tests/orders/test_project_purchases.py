@@ -72,7 +72,15 @@ def test_ordered_cables_come_from_the_most_recent_kit(buyer, gateway):
     create_paid_order(buyer, gateway, kitOption="madeToMeasure")
 
     assert fetch_project(buyer)["orderedCables"] == [
-        {"id": "fridge-positive", "label": "C1", "lengthM": 3, "gaugeMm2": 6, "conductorCount": 1}
+        {
+            "id": "fridge-positive",
+            "label": "C1",
+            "lengthM": 3,
+            "gaugeMm2": 6,
+            "conductorCount": 1,
+            "fromTermination": {"kind": "lug", "stud": "M8"},
+            "toTermination": {"kind": "lug", "stud": "M8"},
+        }
     ]
 
 

@@ -3,6 +3,7 @@ from sqlalchemy import update
 
 from tests.support.concurrency import run_concurrently
 from tests.support.projects import PROJECT_ID, PROJECT_URL, build_cable, put_project
+from tests.support.responses import get_error
 from vanloom.projects.models import Project
 
 ORDERED_LINES = [{"sku": "FUSE-10", "qty": 2}]
@@ -28,7 +29,7 @@ def test_updates_project_when_base_version_matches(client):
 def test_returns_every_document_field_as_uploaded(client):
     fields = {
         "name": "Zoë’s <van> 🚐",
-        "cartOverrides": [{"sku": "FUSE-10", "qty": 0, "added": False}],
+        "cartOverrides": [{"sku": "FUSE-10", "qty": 0, "added": False, "plannedQty": 2}],
         "measuredLengthsM": {"appliance:fridge": 2.5, "__proto__": 1.5, "snake_case_id": 3.5},
         "layoutPositions": {"battery": {"x": 0.25, "y": 0.75}},
         "completedSteps": {"mount-battery": "fingerprint"},
@@ -48,14 +49,19 @@ def test_fills_defaults_of_part_choice(client):
     assert response.json()["partChoices"]["battery"] == battery | {"qty": 1, "ownedQty": 0}
 
 
-def test_replaces_stored_cables(client, database):
+@pytest.mark.parametrize(
+    ("fields", "expected_lengths_m"),
+    [({"cables": [build_cable(lengthM=4.5)]}, [4.5]), ({"cables": []}, []), ({}, [3])],
+    ids=["changed", "empty", "omitted"],
+)
+def test_replaces_stored_cables_unless_omitted(client, database, fields, expected_lengths_m):
     put_project(client, cables=[build_cable(lengthM=3)])
 
-    put_project(client, version=2, baseVersion=1, cables=[build_cable(lengthM=4.5)])
+    put_project(client, version=2, baseVersion=1, **fields).raise_for_status()
 
     with database.begin() as session:
         cables = session.get(Project, PROJECT_ID).cables
-    assert [cable["lengthM"] for cable in cables] == [4.5]
+    assert [cable["lengthM"] for cable in cables] == expected_lengths_m
 
 
 @pytest.mark.parametrize("base_version", [0, 1, 3])
@@ -64,7 +70,7 @@ def test_returns_409_with_stored_copy_when_base_version_differs(client, base_ver
 
     response = put_project(client, name="Stale", version=9, baseVersion=base_version)
 
-    assert (response.status_code, response.json()["code"]) == (409, "version_conflict")
+    assert get_error(response) == (409, "version_conflict")
     assert response.json()["project"] == stored_copy
 
 
@@ -75,6 +81,24 @@ def test_requires_higher_version_when_base_version_is_absent(client, version, ex
     response = put_project(client, version=version, baseVersion=None)
 
     assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize(("version", "base_version"), [(3, 3), (2, 3), (1, 1), (4, 7)])
+def test_returns_409_when_version_does_not_exceed_base_version(client, version, base_version):
+    stored_copy = put_project(client, version=3).json()
+
+    response = put_project(client, version=version, baseVersion=base_version)
+
+    assert (response.status_code, response.json()["project"]) == (409, stored_copy)
+
+
+def test_returns_409_to_second_edit_of_same_response(client):
+    edit = put_project(client, mutationId="mutation-1").json() | {"version": 2}
+    client.put(PROJECT_URL, json=edit | {"name": "First edit"}).raise_for_status()
+
+    response = client.put(PROJECT_URL, json=edit | {"name": "Second edit"})
+
+    assert response.status_code == 409
 
 
 def test_recreates_project_that_server_does_not_have(client):

@@ -81,6 +81,8 @@ def _is_covered(cable: KitCable, ordered_cable: OrderedCable | None) -> bool:
         and (ordered_cable.gauge_mm2 or 0) >= cable.gauge_mm2
         and ordered_cable.conductor_count >= cable.conductor_count
         and ordered_cable.length_m >= cable.length_m
+        and ordered_cable.from_termination in (None, cable.from_termination)
+        and ordered_cable.to_termination in (None, cable.to_termination)
     )
 
 

@@ -1,8 +1,8 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Query
-from fastapi.concurrency import run_in_threadpool
+from fastapi import APIRouter, Query, Response
+from pydantic_core import to_json
 
 from vanloom.auth.dependencies import CurrentUserDep, TokenClaimsDep
 from vanloom.auth.errors import UnauthorizedError
@@ -25,25 +25,29 @@ router = APIRouter(
 )
 
 
-@router.get("")
-def list_projects(user: CurrentUserDep, database: DatabaseDep) -> ProjectListResponse:
+@router.get("", response_model=ProjectListResponse)
+def list_projects(user: CurrentUserDep, database: DatabaseDep) -> Response:
     """List the user's projects, last edited first, and the ids of the deleted ones."""
     with database.begin() as session:
-        return load_project_list(session, user.id)
+        project_list = load_project_list(session, user.id)
+    return _encode_response(project_list)
 
 
-@router.get("/{project_id}", responses=describe_errors(NotFoundError, ProjectDeletedError))
-def get_project(
-    project_id: Identifier, user: CurrentUserDep, database: DatabaseDep
-) -> ProjectResponse:
+@router.get(
+    "/{project_id}",
+    response_model=ProjectResponse,
+    responses=describe_errors(NotFoundError, ProjectDeletedError),
+)
+def get_project(project_id: Identifier, user: CurrentUserDep, database: DatabaseDep) -> Response:
     with database.begin() as session:
         project = get_owned_project(session, user.id, project_id)
     check_not_deleted(project)
-    return build_project_response(project)
+    return _encode_response(build_project_response(project))
 
 
 @router.put(
     "/{project_id}",
+    response_model=ProjectResponse,
     responses=describe_errors(
         NotFoundError,
         VersionConflictError,
@@ -52,15 +56,14 @@ def get_project(
         ProjectLimitError,
     ),
 )
-async def save_project(
+def save_project(
     project_id: Identifier, body: ProjectRequest, claims: TokenClaimsDep, database: DatabaseDep
-) -> ProjectResponse:
+) -> Response:
     """Create the project, or replace it if the stored version equals `baseVersion`."""
     if body.id not in (None, project_id):
         message = f"must equal the id in the path ({project_id}), got {body.id}"
         raise ValidationFailedError(FieldError(field="id", message=message))
-    # A synchronous handler would take a second thread switch to validate its response.
-    return await run_in_threadpool(store_project, database, claims.user_id, project_id, body)
+    return _encode_response(store_project(database, claims.user_id, project_id, body))
 
 
 @router.delete(
@@ -77,3 +80,7 @@ def delete_project(
     """Delete the project; with `baseVersion`, only if the stored version equals it."""
     with database.begin() as session:
         replace_with_tombstone(session, user.id, project_id, base_version)
+
+
+def _encode_response(body: object) -> Response:
+    return Response(to_json(body), media_type="application/json")

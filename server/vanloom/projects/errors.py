@@ -1,5 +1,9 @@
-from vanloom.errors import ApiError
-from vanloom.projects.schemas.sync import VersionConflictResponse
+from vanloom.errors import ApiError, ErrorResponse
+from vanloom.projects.schemas.sync import ProjectResponse
+
+
+class VersionConflictResponse(ErrorResponse):
+    project: ProjectResponse
 
 
 class VersionConflictError(ApiError):

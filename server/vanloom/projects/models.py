@@ -24,8 +24,8 @@ class Project(Base):
     # Uploaded whole on every save and never queried by key, so JSON is cheaper than JSONB.
     document: Mapped[dict[str, Any]] = mapped_column(JSON)
     sizing: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
-    cables: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
-    cart_lines: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
+    cables: Mapped[list[dict[str, Any]]] = mapped_column(JSON, default=list)
+    cart_lines: Mapped[list[dict[str, Any]]] = mapped_column(JSON, default=list)
 
     # Derived from paid orders. A change to these leaves `version` as it is.
     schematic_unlocked: Mapped[bool] = mapped_column(default=False)

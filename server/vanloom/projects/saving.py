@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from vanloom.accounts.models import User
-from vanloom.auth.errors import UnauthorizedError
+from vanloom.accounts.users import lock_active_user
 from vanloom.database import Database
 from vanloom.events.publisher import CHANNEL, encode_notification, publish_event
 from vanloom.projects.errors import ProjectLimitError
@@ -20,9 +20,10 @@ from vanloom.projects.queries import (
     get_owned_project,
 )
 from vanloom.projects.schemas.document import ProjectDocument
-from vanloom.projects.schemas.sync import ProjectRequest, ProjectResponse
+from vanloom.projects.schemas.sync import ProjectRequest
 
 MAX_PROJECT_COUNT = 200
+PLAN_FIELDS = ("sizing", "cables", "cart_lines")
 
 # Every autosave runs this, so one statement checks the account and version, writes and notifies.
 _UPDATE_PROJECT = (
@@ -30,7 +31,8 @@ _UPDATE_PROJECT = (
     .where(
         Project.id == bindparam("project_id"),
         Project.user_id == bindparam("owner_id"),
-        Project.version.between(bindparam("min_version"), bindparam("max_version")),
+        Project.version == func.coalesce(bindparam("base_version"), Project.version),
+        Project.version < bindparam("new_version"),
         Project.deleted_at.is_(None),
         User.id == Project.user_id,
         ~User.deletion_requested,
@@ -41,7 +43,7 @@ _UPDATE_PROJECT = (
 
 def store_project(
     database: Database, user_id: str, project_id: str, request: ProjectRequest
-) -> ProjectResponse:
+) -> dict[str, Any]:
     if project := _update_project(database, user_id, project_id, request):
         return project
     with database.begin() as session:
@@ -52,13 +54,12 @@ def store_project(
 
 def _update_project(
     database: Database, user_id: str, project_id: str, request: ProjectRequest
-) -> ProjectResponse | None:
-    base_version = request.base_version
+) -> dict[str, Any] | None:
     parameters = {
         "project_id": project_id,
         "owner_id": user_id,
-        "min_version": 0 if base_version is None else base_version,
-        "max_version": request.version - 1 if base_version is None else base_version,
+        "base_version": request.base_version,
+        "new_version": request.version,
         "notification": encode_notification(user_id, "project", project_id),
         **_build_column_values(request),
     }
@@ -71,8 +72,8 @@ def _update_project(
 
 def _insert_project(
     session: Session, user_id: str, project_id: str, request: ProjectRequest
-) -> ProjectResponse | None:
-    _lock_active_user(session, user_id)
+) -> dict[str, Any] | None:
+    lock_active_user(session, user_id)
     row = session.execute(
         insert(Project)
         .values(id=project_id, user_id=user_id, **_build_column_values(request))
@@ -88,7 +89,7 @@ def _insert_project(
 
 def _acknowledge_retry_or_raise(
     session: Session, user_id: str, project_id: str, mutation_id: str | None
-) -> ProjectResponse:
+) -> dict[str, Any]:
     project = get_owned_project(session, user_id, project_id)
     check_not_deleted(project)
     if mutation_id is None or mutation_id != project.mutation_id:
@@ -106,17 +107,11 @@ def _build_column_values(request: ProjectRequest) -> dict[str, Any]:
             field.alias: getattr(request, name)
             for name, field in ProjectDocument.model_fields.items()
         },
-        "sizing": request.sizing,
-        "cables": request.cables,
-        "cart_lines": request.cart_lines,
+        # Responses omit the plan, so a client that writes one back must not erase it.
+        **{
+            name: getattr(request, name) for name in PLAN_FIELDS if name in request.model_fields_set
+        },
     }
-
-
-def _lock_active_user(session: Session, user_id: str) -> None:
-    """Serialise the user's inserts with each other and with account deletion."""
-    statement = select(User.id).where(User.id == user_id, ~User.deletion_requested)
-    if session.scalar(statement.with_for_update(key_share=True)) is None:
-        raise UnauthorizedError
 
 
 def _check_project_count(session: Session, user_id: str) -> None:

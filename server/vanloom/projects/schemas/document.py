@@ -20,6 +20,8 @@ class CartOverride(Schema):
     sku: Identifier
     qty: Count
     added: bool = False
+    planned_qty: Count | None = None
+    """The plan's quantity when the line was edited."""
 
 
 class LayoutPosition(Schema):

@@ -3,10 +3,9 @@
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import Field
 
 from vanloom.database import get_utc_now
-from vanloom.errors import ErrorResponse
 from vanloom.projects.schemas.document import ProjectDocument
 from vanloom.projects.schemas.fields import (
     DERIVED_COLLECTION_LIMIT,
@@ -15,14 +14,17 @@ from vanloom.projects.schemas.fields import (
     Count,
     Timestamp,
 )
-from vanloom.projects.schemas.plan import Cable, CartLine, Sizing
+from vanloom.projects.schemas.plan import Cable, CartLine, Sizing, Termination
 from vanloom.schemas import Identifier, Schema
 
 
 class ProjectRequest(ProjectDocument):
+    """Omitting `sizing`, `cables` or `cartLines` keeps its stored value."""
+
     id: Identifier | None = None
     """If present, must equal the id in the path."""
     version: int = Field(ge=1, le=MAX_INT32)
+    """Must exceed the stored version."""
     base_version: Count | None = None
     """The last acknowledged version, 0 for a new project. If absent, any lower one matches."""
     mutation_id: Identifier | None = None
@@ -32,14 +34,6 @@ class ProjectRequest(ProjectDocument):
     cables: Annotated[list[Cable], DERIVED_COLLECTION_LIMIT] = Field(default_factory=list)
     cart_lines: list[CartLine] = Field(default_factory=list, max_length=MAX_LINE_COUNT)
 
-    @field_validator("base_version")
-    @classmethod
-    def check_below_version(cls, base_version: int | None, info: ValidationInfo) -> int | None:
-        version = info.data.get("version", MAX_INT32)
-        if base_version is not None and base_version >= version:
-            raise ValueError(f"must be less than version ({version}), got {base_version}")
-        return base_version
-
 
 class OrderedCable(Schema):
     id: str
@@ -47,24 +41,24 @@ class OrderedCable(Schema):
     length_m: float
     gauge_mm2: float | None
     conductor_count: int
+    from_termination: Termination | None = None
+    to_termination: Termination | None = None
 
 
-class ProjectResponse(ProjectDocument):
+class ProjectMetadata(Schema):
     id: str
     user_id: str
     version: int
-    mutation_id: str | None
-    """The id of the write that produced this version."""
     updated_at: datetime
     schematic_unlocked: bool
     ordered_lines: list[CartLine]
     ordered_cables: list[OrderedCable]
 
 
+class ProjectResponse(ProjectMetadata, ProjectDocument):
+    pass
+
+
 class ProjectListResponse(Schema):
     items: list[ProjectResponse]
     deleted_ids: list[str]
-
-
-class VersionConflictResponse(ErrorResponse):
-    project: ProjectResponse
