@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import select
 
 from tests.support.orders import (
     TRACKING_REF,
@@ -7,16 +6,21 @@ from tests.support.orders import (
     deliver_order,
     get_stored_order,
     refund_order,
+    replace_cables,
     ship_order,
 )
+from tests.support.projects import build_cable
+from tests.support.rows import dump_stored_text
 from vanloom.accounts.deletion import erase_deleted_accounts
-from vanloom.database import Base
+
+APPLIANCE_NAME = "CPAP machine"
 
 
 @pytest.fixture
 def order(buyer, database, gateway):
     """A paid order whose buyer has deleted the account."""
-    order = create_paid_order(buyer, gateway)
+    replace_cables(buyer, build_cable(toName=APPLIANCE_NAME))
+    order = create_paid_order(buyer, gateway, kitOption="madeToMeasure")
     buyer.post("/account/deletion").raise_for_status()
     erase_deleted_accounts(database)
     return order
@@ -26,12 +30,6 @@ def close_and_erase(database, order):
     ship_order(database, order)
     deliver_order(database, order)
     erase_deleted_accounts(database)
-
-
-def dump_database(database):
-    with database.begin() as session:
-        tables = Base.metadata.sorted_tables
-        return str([tuple(row) for table in tables for row in session.execute(select(table))])
 
 
 def test_open_order_keeps_its_address(database, order):
@@ -48,9 +46,17 @@ def test_closing_the_last_order_erases_the_personal_data(database, inbox, order,
     close_and_erase(database, order)
     inbox.list_messages(user.email)
 
-    stored_text = dump_database(database).lower()
+    stored_text = dump_stored_text(database).lower()
 
-    personal_values = (user.email, "Taylor", "Harbour", "4RN", TRACKING_REF, order["projectName"])
+    personal_values = (
+        user.email,
+        "Taylor",
+        "Harbour",
+        "4RN",
+        TRACKING_REF,
+        order["projectName"],
+        APPLIANCE_NAME,
+    )
     assert [value for value in personal_values if value.lower() in stored_text] == []
 
 

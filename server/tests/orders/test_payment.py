@@ -11,6 +11,7 @@ from tests.support.orders import (
     raise_timeout,
     run_after_next_call,
 )
+from tests.support.responses import get_error
 
 
 def test_accepted_card_pays_the_order(buyer, gateway):
@@ -57,7 +58,7 @@ def test_cancelled_order_cannot_be_charged(buyer, gateway):
 def test_paid_order_cannot_be_cancelled(buyer, gateway):
     response = post_cancel(buyer, create_paid_order(buyer, gateway))
 
-    assert (response.status_code, response.json()["code"]) == (409, "charge_started")
+    assert get_error(response) == (409, "charge_started")
 
 
 def test_retry_after_a_failure_is_a_new_order(buyer, gateway):

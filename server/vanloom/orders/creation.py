@@ -1,6 +1,6 @@
 import hashlib
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from vanloom.accounts.users import lock_active_user
@@ -13,14 +13,18 @@ from vanloom.orders.errors import (
     IdempotencyKeyReusedError,
     LengthsChangedError,
     OrderPendingError,
+    PendingOrderLimitError,
     PriceChangedError,
 )
 from vanloom.orders.history import record_change
 from vanloom.orders.models import Order
 from vanloom.orders.queries import find_pending_order_id
 from vanloom.orders.reservation import list_stock_demands, reserve_stock
-from vanloom.orders.schemas import OrderRequest
+from vanloom.orders.schemas import OrderRequest, OrderStatus
 from vanloom.orders.totals import calculate_totals
+
+# Each pending order holds stock, and deleting its project frees the slot for another project.
+MAX_PENDING_ORDER_COUNT = 100
 
 
 def create_pending_order(
@@ -31,11 +35,7 @@ def create_pending_order(
     lock_active_user(session, user_id)
     if idempotency_key and (order := _find_repeat(session, user_id, request, idempotency_key)):
         return order
-    if pending_order_id := find_pending_order_id(session, user_id, request.project_id):
-        raise OrderPendingError(
-            f"Project {request.project_id} has a pending order; charge or cancel it first",
-            order_id=pending_order_id,
-        )
+    _check_pending_orders(session, user_id, request.project_id)
 
     cart = load_cart(session, user_id, request)
     kit = _build_chosen_kit(cart, request)
@@ -61,6 +61,22 @@ def _find_repeat(
     return order
 
 
+def _check_pending_orders(session: Session, user_id: str, project_id: str) -> None:
+    if pending_order_id := find_pending_order_id(session, user_id, project_id):
+        raise OrderPendingError(
+            f"Project {project_id} has a pending order; charge or cancel it first",
+            order_id=pending_order_id,
+        )
+    pending_count = session.execute(
+        select(func.count()).where(Order.user_id == user_id, Order.status == OrderStatus.PENDING)
+    ).scalar_one()
+    if pending_count >= MAX_PENDING_ORDER_COUNT:
+        raise PendingOrderLimitError(
+            f"An account holds at most {MAX_PENDING_ORDER_COUNT} pending orders;"
+            " charge or cancel one first"
+        )
+
+
 def _build_chosen_kit(cart: Cart, request: OrderRequest) -> Kit:
     if request.kit_option == "none":
         return EMPTY_KIT
@@ -75,7 +91,7 @@ def _build_order(cart: Cart, kit: Kit, request: OrderRequest) -> Order:
     if not cart.lines and not kit.cables:
         raise EmptyOrderError("lines must not be empty when kitOption is none")
     total_pence = calculate_totals(cart.lines, kit.total_pence).total_pence
-    if total_pence != request.expected_total_pence:
+    if request.expected_total_pence not in (None, total_pence):
         raise PriceChangedError(
             f"The total is {total_pence}, but expectedTotalPence is {request.expected_total_pence}",
             total_pence=total_pence,

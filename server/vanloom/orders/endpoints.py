@@ -25,7 +25,6 @@ from vanloom.projects.errors import ProjectDeletedError
 from vanloom.projects.schemas.fields import MAX_INT32
 from vanloom.schemas import Identifier
 
-DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
 CART_ERRORS = (
     NotFoundError,
@@ -56,6 +55,7 @@ def quote_order(
         errors.LengthsChangedError,
         errors.OrderPendingError,
         errors.IdempotencyKeyReusedError,
+        errors.PendingOrderLimitError,
         errors.EmptyOrderError,
         errors.InvalidReturnUrlError,
         KitRefusedError,
@@ -86,7 +86,7 @@ def list_orders(
     database: DatabaseDep,
     project_id: Annotated[Identifier | None, Query(alias="projectId")] = None,
     cursor: Annotated[int | None, Query(ge=0, le=MAX_INT32)] = None,
-    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
 ) -> OrderListResponse:
     """List the user's orders, newest first. `cursor` is the previous page's `nextCursor`."""
     with database.begin() as session:

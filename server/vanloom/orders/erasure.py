@@ -21,7 +21,14 @@ def erase_order_details(session: Session, user_id: str) -> None:
         update(Order)
         .where(Order.user_id == user_id)
         .values(
-            address=None, project_name="", tracking_ref=None, payment_url=None, request_hash=None
+            address=None,
+            project_name="",
+            # A cable's id and ends name the builder's appliances, such as a medical device.
+            kit=Order.kit.concat({"cables": []}),
+            tracking_ref=None,
+            payment_url=None,
+            idempotency_key=None,
+            request_hash=None,
         )
     )
     order_ids = select(Order.id).where(Order.user_id == user_id)

@@ -56,6 +56,11 @@ class InvalidTransitionError(ApiError):
     code = "invalid_transition"
 
 
+class PendingOrderLimitError(ApiError):
+    status_code = 422
+    code = "pending_order_limit_reached"
+
+
 class EmptyOrderError(ApiError):
     status_code = 422
     code = "empty_order"

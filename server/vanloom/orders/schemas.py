@@ -52,8 +52,8 @@ class QuoteRequest(Schema):
 
 class OrderRequest(QuoteRequest):
     address: Address
-    expected_total_pence: NonNegativeInt
-    """The total that the buyer saw. It is compared with the server's, and never charged."""
+    expected_total_pence: NonNegativeInt | None = None
+    """The total that the buyer saw. If present, it must equal the server's."""
     confirmed_cables_fingerprint: Identifier | None = None
     """The quote's `cablesFingerprint`. If absent, the request confirms the stored lengths."""
     return_url: Annotated[str, TextConstraints(min_length=1, max_length=500)] | None = None
