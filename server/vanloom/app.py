@@ -18,6 +18,7 @@ from vanloom.errors import ServiceUnavailableError, ValidationFailedError, descr
 from vanloom.events import endpoints as events
 from vanloom.events.broadcaster import EventBroadcaster
 from vanloom.middleware.body_limit import BodyLimitMiddleware, BodyTooLargeError
+from vanloom.middleware.no_store import NoStoreMiddleware
 from vanloom.middleware.request_log import RequestLogMiddleware
 from vanloom.orders import endpoints as orders
 from vanloom.payments.gateway import PaymentGateway
@@ -83,6 +84,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=8192, compresslevel=5)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app
 
