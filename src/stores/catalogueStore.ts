@@ -18,11 +18,15 @@ const itemShapeSchema = z.object({
   specifications: z.object({}),
 });
 
+export const catalogueItemsSchema = z
+  .array(z.custom<CatalogueItem>((item) => itemShapeSchema.safeParse(item).success))
+  .min(1);
+
 const storedCatalogueSchema = z.object({
   // A copy that an earlier build stored may lack fields that this build's engine reads.
   appBuild: z.literal(APP_BUILD),
   etag: z.string().nullable(),
-  items: z.array(z.custom<CatalogueItem>((item) => itemShapeSchema.safeParse(item).success)).min(1),
+  items: catalogueItemsSchema,
 });
 
 interface CatalogueState {
@@ -41,7 +45,8 @@ export function getCatalogue(): Catalogue {
 }
 
 export async function loadStoredCatalogue(): Promise<void> {
-  const stored = await readStoredValue(STORAGE_KEY, storedCatalogueSchema);
+  // The stored copy is a cache, so a failed read must not stop the app from starting.
+  const stored = await readStoredValue(STORAGE_KEY, storedCatalogueSchema).catch(() => null);
   if (stored) {
     useCatalogueStore.setState({ catalogue: indexCatalogue(stored.items), etag: stored.etag });
   }

@@ -1,5 +1,6 @@
 import type { Project } from '@/engine/project/project.schema';
 
+import { useCatalogueStore } from '../catalogueStore';
 import { recordStore } from '../projectStore';
 import type { ProjectRecord } from '../records/projectRecord.schema';
 import { getRecord, listRecords, setRecord } from '../records/recordStore';
@@ -9,6 +10,7 @@ import { useSyncStore } from '../syncStore';
 import { buildRecord } from './buildRecord';
 
 export const TEST_USER: SessionUser = { id: 'user-1', email: 'sam@example.com' };
+export const OTHER_USER: SessionUser = { id: 'user-2', email: 'alex@example.com' };
 
 /** An unsigned JWT, which is enough for the app because it only decodes the claims. */
 export function buildAccessToken(userId: string, expiresInSeconds = 3600): string {
@@ -18,6 +20,7 @@ export function buildAccessToken(userId: string, expiresInSeconds = 3600): strin
 
 export function resetStores(): void {
   recordStore.setState(recordStore.getInitialState());
+  useCatalogueStore.setState(useCatalogueStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
   useSyncStore.setState(useSyncStore.getInitialState());
 }

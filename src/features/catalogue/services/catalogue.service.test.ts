@@ -10,22 +10,17 @@ const snapshot = getCatalogue();
 const serverItems = snapshot.items.map((item) => ({ ...item, unitPricePence: 123 }));
 const getSpy = jest.spyOn(httpClient, 'get');
 
-function resetCatalogue() {
-  useCatalogueStore.setState(useCatalogueStore.getInitialState());
+function mockCatalogueResponse(data: unknown) {
+  getSpy.mockResolvedValue({ status: 200, headers: { etag: '"v2"' }, data });
 }
 
 async function restartApp() {
-  resetCatalogue();
+  useCatalogueStore.setState(useCatalogueStore.getInitialState());
   await loadStoredCatalogue();
 }
 
 beforeEach(async () => {
-  resetCatalogue();
-  getSpy.mockResolvedValue({
-    status: 200,
-    headers: { etag: '"v2"' },
-    data: { items: serverItems },
-  });
+  mockCatalogueResponse({ items: serverItems });
   await revalidateCatalogue();
 });
 
@@ -48,6 +43,37 @@ it('keeps the catalogue identity on a 304 response', async () => {
   expect(getCatalogue()).toBe(previousCatalogue);
 });
 
+it.each([
+  ['is not a catalogue', { status: 'ok' }],
+  ['has no items', { items: [] }],
+  ['has no battery', { items: serverItems.filter(({ category }) => category !== 'battery') }],
+  ['lacks a field', { items: serverItems.map(({ weightKg: _weightKg, ...item }) => item) }],
+])('keeps the catalogue when the response %s', async (_description, data) => {
+  mockCatalogueResponse(data);
+
+  await expect(revalidateCatalogue()).rejects.toThrow();
+
+  expect(getCatalogue().items).toEqual(serverItems);
+});
+
+it('accepts items with an unknown field', async () => {
+  const items = serverItems.map((item) => ({ ...item, warrantyYears: 5 }));
+  mockCatalogueResponse({ items });
+
+  await revalidateCatalogue();
+
+  expect(getCatalogue().items).toEqual(items);
+});
+
+it('omits an item of an unknown category', async () => {
+  const turbine = { ...serverItems[0], sku: 'turbine', category: 'windTurbine' };
+  mockCatalogueResponse({ items: [...serverItems, turbine] });
+
+  await revalidateCatalogue();
+
+  expect(getCatalogue().items).toEqual(serverItems);
+});
+
 it('restores the fetched items after a restart', async () => {
   await restartApp();
 
@@ -64,6 +90,14 @@ it('uses the snapshot when another build stored the catalogue', async () => {
 
 it('uses the snapshot when the stored catalogue is truncated', async () => {
   await AsyncStorage.setItem(STORAGE_KEY, '{"items":[');
+
+  await restartApp();
+
+  expect(getCatalogue()).toBe(snapshot);
+});
+
+it('uses the snapshot when the stored catalogue cannot be read', async () => {
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('disk I/O error'));
 
   await restartApp();
 
