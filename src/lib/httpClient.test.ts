@@ -36,6 +36,14 @@ it.each([
   expect(await sendFailingRequest(axiosCode)).toMatchObject({ status: null, code: expectedCode });
 });
 
+it('rejects a 200 response whose body is not JSON as unreachable', async () => {
+  const adapter = async (config) => ({ status: 200, data: '<html>', headers: {}, config });
+
+  await expect(httpClient.post('/account/deletion', null, { adapter })).rejects.toMatchObject({
+    code: 'unreachable',
+  });
+});
+
 it('reports a network failure', async () => {
   const error = await sendFailingRequest('ERR_NETWORK');
 

@@ -3,6 +3,7 @@ import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native';
 
 import { ApiError } from './apiError';
+import { DEVICE_SCOPE } from './queryKeys';
 
 const MAX_RETRY_COUNT = 1;
 
@@ -17,6 +18,12 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Keeps the device's queries, because a mounted observer of a removed query never refetches. */
+export function clearAccountQueries(): void {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== DEVICE_SCOPE });
+  queryClient.getMutationCache().clear();
+}
 
 /** Drives TanStack Query's online and focus state from the device. */
 export function subscribeToDeviceState(): void {

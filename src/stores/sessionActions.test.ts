@@ -23,13 +23,12 @@ import { SESSION_KEY, type SessionUser } from './storedSession';
 import { buildRecord } from './testing/buildRecord';
 import {
   buildAccessToken,
+  OTHER_USER,
   resetStores,
   seedProjects,
   seedRecords,
   TEST_USER,
 } from './testing/seedStores';
-
-const OTHER_USER = { id: 'user-2', email: 'alex@example.com' };
 
 let services: ReturnType<typeof createMockServices>;
 
@@ -75,6 +74,15 @@ describe('signIn', () => {
     await signInAs(TEST_USER);
 
     expect(getRecord(recordStore, 'van')?.ownerId).toBe(TEST_USER.id);
+  });
+
+  it('clears the cached orders of the account that it replaces', async () => {
+    await signInAs(TEST_USER);
+    queryClient.setQueryData(queryKeys.orders, []);
+
+    await signInAs(OTHER_USER);
+
+    expect(queryClient.getQueryData(queryKeys.orders)).toBeUndefined();
   });
 
   it('writes the token only to the token storage', async () => {
@@ -133,6 +141,7 @@ describe('signOut', () => {
   beforeEach(async () => {
     await signInWithProjects();
     queryClient.setQueryData(queryKeys.orders, []);
+    queryClient.setQueryData(queryKeys.catalogue, 'etag');
     await signOut(services);
   });
 
@@ -144,8 +153,12 @@ describe('signOut', () => {
     expect(services.tokenStorage.deleteToken).toHaveBeenCalled();
   });
 
-  it('clears the query cache', () => {
+  it('clears the cached orders', () => {
     expect(queryClient.getQueryData(queryKeys.orders)).toBeUndefined();
+  });
+
+  it('keeps the catalogue query', () => {
+    expect(queryClient.getQueryData(queryKeys.catalogue)).toBe('etag');
   });
 
   it('keeps only the unsynced projects for the next sign-in', async () => {

@@ -1,4 +1,4 @@
-import { queryClient } from '@/lib/queryClient';
+import { clearAccountQueries } from '@/lib/queryClient';
 import { readStoredValue, removeUserValues, writeStoredValue } from '@/lib/storage';
 import type { Services } from '@/platform/services';
 
@@ -32,6 +32,10 @@ export function continueAsGuest(services: Services): Promise<void> {
 }
 
 export function signIn(services: Services, user: SessionUser, accessToken: string): Promise<void> {
+  // A link can open sign-in while another account is signed in.
+  if (useSessionStore.getState().user?.id !== user.id) {
+    clearAccountQueries();
+  }
   activateUser({ id: user.id, email: user.email }, accessToken);
   evictSyncedRecords({ exceptOwnerId: user.id });
   return saveSession(services);
@@ -73,7 +77,7 @@ function activateUser(user: SessionUser, accessToken: string): void {
 
 function deactivateUser({ expiredUser }: { expiredUser: SessionUser | null }): void {
   useSessionStore.setState({ user: null, accessToken: null, expiredUser });
-  queryClient.clear();
+  clearAccountQueries();
 }
 
 function evictSyncedRecords({ exceptOwnerId }: { exceptOwnerId: string | null }): void {

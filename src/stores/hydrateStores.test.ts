@@ -2,13 +2,21 @@ import { buildProject } from '@/engine/testing/buildProject';
 import { httpClient } from '@/lib/httpClient';
 import { createMockServices } from '@/testing/renderWithProviders';
 
-import { installAuthInterceptors } from './authInterceptors';
+import { hydrateStores } from './hydrateStores';
 import { useSessionStore } from './sessionStore';
 import { mockHttpResponse } from './testing/mockHttpResponse';
-import { listStoredProjects, seedProjects, seedSession, TEST_USER } from './testing/seedStores';
+import {
+  listStoredProjects,
+  OTHER_USER,
+  seedProjects,
+  seedSession,
+  TEST_USER,
+} from './testing/seedStores';
 
-beforeAll(() => installAuthInterceptors(createMockServices()));
-beforeEach(() => seedSession());
+beforeEach(async () => {
+  await hydrateStores(createMockServices());
+  seedSession();
+});
 
 it('sends the token as a bearer header', async () => {
   const requests = mockHttpResponse(200);
@@ -36,6 +44,16 @@ it('signs out on a 401 and keeps the local projects', async () => {
 
   expect(useSessionStore.getState()).toMatchObject({ user: null, expiredUser: TEST_USER });
   expect(listStoredProjects()).toEqual([project]);
+});
+
+it('stays signed in on a 401 for the token of an earlier session', async () => {
+  const headers = { Authorization: `Bearer ${useSessionStore.getState().accessToken}` };
+  seedSession(OTHER_USER);
+  mockHttpResponse(401);
+
+  await expect(httpClient.get('/orders', { headers })).rejects.toMatchObject({ status: 401 });
+
+  expect(useSessionStore.getState().user).toEqual(OTHER_USER);
 });
 
 it('stays signed in on a 503', async () => {
