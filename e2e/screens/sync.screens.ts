@@ -5,6 +5,7 @@ import { buildRecord } from '@/stores/testing/buildRecord';
 
 import { createAccount, signIn } from '../support/auth';
 import { captureScreen } from '../support/captureScreen';
+import { API_URL } from '../support/environment';
 import { seedProject, seedRecords } from '../support/projects';
 import { seedStorage } from '../support/storage';
 import { getVisibleText, PROJECT_URL_PATTERN } from '../support/sync';
@@ -25,7 +26,7 @@ test('sync: conflict', async ({ page }) => {
   await getVisibleText(page, 'Highlands tourer').click();
   await captureScreen(page, 'sync-newer-copy');
 
-  await page.getByRole('button', { name: 'Open the other version' }).click();
+  await page.getByRole('button', { name: 'See other version' }).click();
   await captureScreen(page, 'sync-conflict-copy');
 });
 
@@ -36,6 +37,23 @@ test('sync: saving', async ({ page }) => {
   await page.goto('/builds');
   await expect(getVisibleText(page, 'Saving…')).toBeVisible();
   await captureScreen(page, 'sync-saving');
+});
+
+test('sync: failed first download', async ({ page }) => {
+  await signIn(page);
+  await page.route(`${API_URL}/projects`, (route) => route.abort());
+  await page.goto('/builds');
+  await expect(page.getByText('We can’t check your account yet')).toBeVisible();
+  await captureScreen(page, 'sync-download-error');
+});
+
+test('sync: project from a newer app', async ({ page }) => {
+  const json = { items: [{ id: 'boat', usage: 'narrowboat' }], deletedIds: [] };
+  await signIn(page);
+  await page.route(`${API_URL}/projects`, (route) => route.fulfill({ json }));
+  await page.goto('/builds');
+  await expect(page.getByText('Some builds need an app update')).toBeVisible();
+  await captureScreen(page, 'sync-outdated');
 });
 
 test('sync: rejected', async ({ page }) => {

@@ -1,10 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 
+import type { Project } from '@/engine/project/project.schema';
 import { ApiError } from '@/lib/apiError';
 import { createId } from '@/lib/createId';
 
 import { recordPersister, recordStore } from './projectStore';
 import { useSessionStore } from './sessionStore';
+import { hasSameContent, hasSameOrderFields } from './sync/compareProjects';
 import { createProjectApi } from './sync/projects.service';
 import { ProjectSyncError } from './sync/projectSyncError';
 import { SyncClient, type SyncDependencies } from './sync/syncClient';
@@ -93,6 +95,17 @@ function requireClient(): SyncClient {
  */
 export async function syncProject(projectId: string): Promise<void> {
   await requireClient().uploadProject(projectId);
+}
+
+/** Syncs `project`, and rejects if an edit or an order that it does not reflect has changed it. */
+export async function assertProjectCurrent(project: Project): Promise<void> {
+  const syncedProject = await requireClient().uploadProject(project.id);
+  if (!hasSameContent(project, syncedProject)) {
+    throw new ProjectSyncError('replaced');
+  }
+  if (!hasSameOrderFields(project, syncedProject)) {
+    throw new ProjectSyncError('ordersChanged');
+  }
 }
 
 /** Resolves once the store has the server's projects, with the fields that orders change. */

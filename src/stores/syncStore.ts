@@ -5,6 +5,12 @@ interface SyncState {
   hasFailed: boolean;
   /** True once the signed-in user's projects have been downloaded since launch or sign-in. */
   hasDownloaded: boolean;
+  /** True once a download has skipped a project that this build cannot read. */
+  hasUnreadableCopy: boolean;
 }
 
-export const useSyncStore = create<SyncState>(() => ({ hasFailed: false, hasDownloaded: false }));
+export const useSyncStore = create<SyncState>(() => ({
+  hasFailed: false,
+  hasDownloaded: false,
+  hasUnreadableCopy: false,
+}));

@@ -21,7 +21,7 @@ it('opens the conflict copy of a replaced project', async () => {
   seedRecords(buildRecord(buildProject({ id: 'copy' }), { sourceProjectId: 'van' }));
   const { navigation } = await renderHub({ notice: 'newerCopyLoaded' });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Open the other version' }));
+  await userEvent.press(screen.getByRole('button', { name: 'See other version' }));
 
   expect(navigation.getCurrentRoute()?.params).toEqual({ projectId: 'copy' });
 });

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { dismissSyncNotice, PROJECT_LIMIT_MESSAGE, useRecordSelector } from '@/stores/projectStore';
 import { syncProject } from '@/stores/projectSync';
 import type { ProjectRecord, Rejection } from '@/stores/records/projectRecord.schema';
+import { PROJECT_LIMIT_CODE, UNREADABLE_COPY_CODE } from '@/stores/sync/projectApi';
 
 import { SYNC_NOTICE_DISPLAYS } from '../utils/syncNoticeDisplay';
 import { showToast } from '../utils/toast';
@@ -29,9 +30,14 @@ function selectNoticeState(records: ProjectRecord[], projectId: string): NoticeS
 }
 
 function describeRejection({ code, message }: Rejection): string {
-  return code === 'project_limit_reached'
-    ? PROJECT_LIMIT_MESSAGE
-    : `Something in this build couldn’t be saved to your account. Check what you changed last. Details: ${message}`;
+  switch (code) {
+    case PROJECT_LIMIT_CODE:
+      return PROJECT_LIMIT_MESSAGE;
+    case UNREADABLE_COPY_CODE:
+      return 'A newer version of Vanloom has changed this build. Update the app to sync it.';
+    default:
+      return `Something in this build couldn’t be saved to your account. Check what you changed last. Details: ${message}`;
+  }
 }
 
 /** Explains a conflict or a rejected upload. Renders nothing when the project has neither. */
@@ -65,7 +71,7 @@ export function ProjectSyncNotice({ projectId }: { projectId: string }): ReactEl
           message={SYNC_NOTICE_DISPLAYS[notice].message}
           action={
             relatedProjectId
-              ? { label: 'Open the other version', onPress: openRelatedProject }
+              ? { label: 'See other version', onPress: openRelatedProject }
               : undefined
           }
           onDismiss={() => dismissSyncNotice(projectId)}

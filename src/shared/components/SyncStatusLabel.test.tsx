@@ -39,6 +39,11 @@ it.each([
     () => useSyncStore.setState({ hasFailed: true }),
   ],
   ['Some changes aren’t synced', 'a rejected project', () => seedUnsyncedRecord({ rejection })],
+  [
+    'Some builds need an app update',
+    'an unreadable download',
+    () => useSyncStore.setState({ hasUnreadableCopy: true }),
+  ],
   ['Changes not saved', 'a failed write', () => recordStore.setState({ saveError: new Error() })],
 ])('shows "%s" for %s', async (expectedLabel, _description, arrangeState) => {
   seedSession();

@@ -12,7 +12,7 @@ import { useIsOnline } from './useIsOnline';
 export function useSyncStatus(): SyncStatus {
   const userId = useSessionStore((state) => state.user?.id);
   const isOnline = useIsOnline();
-  const { hasFailed, hasDownloaded } = useSyncStore();
+  const { hasFailed, hasDownloaded, hasUnreadableCopy } = useSyncStore();
   const hasSaveError = useStore(recordStore, (state) => state.saveError !== null);
   const hasRejection = useRecordSelector((records) => records.some((record) => record.rejection));
   // Reads the whole store, because a queued delete is not a visible record.
@@ -29,6 +29,7 @@ export function useSyncStatus(): SyncStatus {
     ['retrying', hasFailed],
     ['saving', hasQueuedWrite],
     ['rejected', hasRejection],
+    ['outdated', hasUnreadableCopy],
     ['downloading', !hasDownloaded],
   ];
   return conditions.find(([, applies]) => applies)?.[0] ?? 'saved';

@@ -46,6 +46,12 @@ export const SYNC_STATUS_DISPLAYS = {
     icon: 'warning-outline',
     tone: 'warning',
   },
+  outdated: {
+    label: 'Some builds need an app update',
+    description: 'They’re safe in your account. Update Vanloom to see them as they are now.',
+    icon: 'arrow-up-circle-outline',
+    tone: 'warning',
+  },
   downloading: {
     label: 'Checking for changes…',
     description: 'Fetching the latest copies of your builds.',

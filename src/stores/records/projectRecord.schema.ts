@@ -4,8 +4,8 @@ import { projectSchema } from '@/engine/project/project.schema';
 
 const revisionSchema = z.object({
   project: projectSchema,
-  /** Increases with every edit. */
-  version: z.int().min(1),
+  /** Increases with every edit. The server also accepts 0 for a new project. */
+  version: z.int().min(0),
   updatedAt: z.iso.datetime({ offset: true }),
 });
 
@@ -25,6 +25,8 @@ export const projectRecordSchema = revisionSchema.extend({
   ownerId: z.string().nullable(),
   /** The last version that the server acknowledged; 0 before the first upload. */
   baseVersion: z.int().min(0),
+  /** The server's copy at `baseVersion`, kept while `project` has edits on top of it. */
+  baseRevision: revisionSchema.nullable().default(null),
   /** The write that may have reached the server. It is repeated until a response arrives. */
   pendingWrite: pendingWriteSchema.nullable(),
   /** True from a local delete until the server acknowledges it. */

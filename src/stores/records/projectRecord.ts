@@ -27,6 +27,7 @@ export function createRecord(
     updatedAt,
     ownerId,
     baseVersion: 0,
+    baseRevision: null,
     pendingWrite: null,
     isDeleted: false,
     rejection: null,
@@ -41,13 +42,15 @@ export function editRecord(
   updatedAt: string,
 ): ProjectRecord {
   const version = Math.max(record.version, record.pendingWrite?.version ?? 0) + 1;
-  return { ...record, project, version, updatedAt, rejection: null };
+  const baseRevision = hasUnsyncedChanges(record)
+    ? record.baseRevision
+    : { project: record.project, version: record.version, updatedAt: record.updatedAt };
+  return { ...record, project, version, updatedAt, baseRevision, rejection: null };
 }
 
-/** Returns null when the server cannot have the project, so that no request is needed. */
+/** Returns null for a guest's project, which the server cannot have. */
 export function deleteRecord(record: ProjectRecord): ProjectRecord | null {
-  const isLocalOnly = record.baseVersion === 0 && record.pendingWrite === null;
-  return isLocalOnly ? null : { ...record, isDeleted: true, rejection: null };
+  return record.ownerId === null ? null : { ...record, isDeleted: true, rejection: null };
 }
 
 export function hasUnsyncedChanges(record: ProjectRecord): boolean {

@@ -39,7 +39,7 @@ it('fits 200 fully ordered projects and the catalogue in the default Android dat
   expect(totalBytes).toBeLessThan(DEFAULT_DATABASE_LIMIT_BYTES);
 });
 
-it('fits the largest project and its pending write in one Android entry', () => {
+it('fits the largest project, its base revision and its pending write in one Android entry', () => {
   const appliances = Array.from({ length: LIMITS.applianceCount.max }, () =>
     buildAppliance({ id: createId(), name: '電'.repeat(LIMITS.nameLength.max), watts: 2 }),
   );
@@ -47,6 +47,7 @@ it('fits the largest project and its pending write in one Android entry', () => 
 
   const entryBytes = measureBytes({
     ...record,
+    baseRevision: record,
     pendingWrite: { ...record, mutationId: createId() },
   });
 

@@ -5,7 +5,10 @@ import type { Cable as UploadedCable, ProjectRequest } from '@/lib/generated/api
 import { getCatalogue } from '../catalogueStore';
 import { getCart, getPlan } from '../planCache';
 
-type PlanFields = Pick<ProjectRequest, 'sizing' | 'cables' | 'cartLines'>;
+export type PlanFields = Pick<ProjectRequest, 'sizing' | 'cables' | 'cartLines'>;
+
+/** The server keeps a field that a write omits, and would price a kit from stale cables. */
+export const EMPTY_PLAN_FIELDS: PlanFields = { sizing: null, cables: [], cartLines: [] };
 
 function pickUploadedFields(cable: Cable): Required<UploadedCable> {
   return {

@@ -1,5 +1,9 @@
 import type { PendingWrite, Rejection, Revision } from '../records/projectRecord.schema';
 
+export const PROJECT_LIMIT_CODE = 'project_limit_reached';
+/** The app's own rejection code, for a conflict with a copy that fails this build's schema. */
+export const UNREADABLE_COPY_CODE = 'unreadable_server_copy';
+
 export interface ServerState {
   serverCopies: Revision[];
   deletedIds: string[];

@@ -3,6 +3,8 @@ const USER_MESSAGES = {
   unsaved: 'This phone couldn’t save your build. Free up some space, then try again.',
   deleted: 'This build was deleted on another device.',
   replaced: 'This build has just changed on another device. Check it, then try again.',
+  ordersChanged:
+    'An order for this build has just been paid or refunded. Check what’s left to buy.',
   rejected: 'We couldn’t save this build to your account. Open the build to see why.',
 } as const;
 

@@ -1,7 +1,9 @@
+import { indexCatalogue } from '@/engine/catalogue/catalogue';
 import { buildProject } from '@/engine/testing/buildProject';
 
-import { getCatalogue } from '../catalogueStore';
+import { getCatalogue, useCatalogueStore } from '../catalogueStore';
 import { getPlan } from '../planCache';
+import { useSyncStore } from '../syncStore';
 import { mockHttpResponse } from '../testing/mockHttpResponse';
 import { createProjectApi } from './projects.service';
 
@@ -9,9 +11,13 @@ const project = buildProject({ id: 'van' });
 const serverCopy = { project, version: 3, updatedAt: '2027-01-04T18:12:00.000Z' };
 const write = { ...serverCopy, mutationId: 'mutation' };
 const projectResponse = { ...project, version: 3, updatedAt: '2027-01-04T19:12:00+01:00' };
+const invalidResponse = { ...projectResponse, id: 'boat', usage: 'narrowboat' };
+const EMPTY_PLAN = { sizing: null, cables: [], cartLines: [] };
 
 const reportError = jest.fn();
 const api = createProjectApi('token', reportError);
+
+beforeEach(() => reportError.mockClear());
 
 describe('putProject', () => {
   it('sends the document with its versions and its plan', async () => {
@@ -49,12 +55,30 @@ describe('putProject', () => {
     expect(await api.putProject(write, 2)).toEqual({ status: 'rejected', rejection });
   });
 
-  it('repeats an oversized write without its plan', async () => {
+  it('repeats an oversized write with an empty plan', async () => {
     const requests = mockHttpResponse(413, { code: 'body_too_large', message: '' });
 
     await api.putProject(write, 2);
 
-    expect(requests.map(({ data }) => 'cables' in JSON.parse(data))).toEqual([true, false]);
+    expect(JSON.parse(requests[1]?.data)).toMatchObject(EMPTY_PLAN);
+  });
+
+  it('sends an empty plan when the engine throws', async () => {
+    const requests = mockHttpResponse(200, projectResponse);
+    useCatalogueStore.setState({ catalogue: indexCatalogue([]) });
+
+    await api.putProject(write, 2);
+
+    expect(JSON.parse(requests[0]?.data)).toMatchObject({ ...project, ...EMPTY_PLAN });
+  });
+
+  it('reports a 409 whose server copy is unreadable as rejected', async () => {
+    mockHttpResponse(409, { code: 'version_conflict', message: '', project: invalidResponse });
+
+    expect(await api.putProject(write, 2)).toMatchObject({
+      status: 'rejected',
+      rejection: { code: 'unreadable_server_copy' },
+    });
   });
 
   it.each([401, 429, 503])('rejects on a %i, so that the write is repeated', async (status) => {
@@ -93,9 +117,9 @@ it('returns the id of a deleted project from getProject', async () => {
 });
 
 it('skips and reports a listed project that fails validation', async () => {
-  const invalidResponse = { ...projectResponse, id: 'boat', usage: 'narrowboat' };
   mockHttpResponse(200, { items: [invalidResponse, projectResponse], deletedIds: [] });
 
   expect((await api.listProjects()).serverCopies).toEqual([serverCopy]);
   expect(reportError).toHaveBeenCalledTimes(1);
+  expect(useSyncStore.getState().hasUnreadableCopy).toBe(true);
 });

@@ -1,13 +1,19 @@
 import { HttpStatusCode } from 'axios';
 
-import { projectSchema } from '@/engine/project/project.schema';
+import { type Project, projectSchema } from '@/engine/project/project.schema';
 import { ApiError } from '@/lib/apiError';
 import type { ProjectListResponse, ProjectRequest, ProjectResponse } from '@/lib/generated/api';
 import { httpClient } from '@/lib/httpClient';
 
 import type { Revision } from '../records/projectRecord.schema';
-import { buildPlanFields } from './buildPlanFields';
-import type { ProjectApi, ServerState, WriteResult } from './projectApi';
+import { useSyncStore } from '../syncStore';
+import { buildPlanFields, EMPTY_PLAN_FIELDS, type PlanFields } from './buildPlanFields';
+import {
+  type ProjectApi,
+  type ServerState,
+  UNREADABLE_COPY_CODE,
+  type WriteResult,
+} from './projectApi';
 
 /** Statuses that say nothing about the project, so that the same write can succeed later. */
 const RETRYABLE_STATUSES: (number | null)[] = [
@@ -39,15 +45,20 @@ function isRetryable({ isTransient, status, code }: ApiError): boolean {
   return isTransient || RETRYABLE_STATUSES.includes(status) || code === 'unexpectedResponse';
 }
 
+function convertConflict(response: ProjectResponse): WriteResult {
+  if (projectSchema.safeParse(response).success) {
+    return { status: 'conflict', serverCopy: parseServerCopy(response) };
+  }
+  const message = `Version ${response.version} of project ${response.id} is invalid`;
+  return { status: 'rejected', rejection: { code: UNREADABLE_COPY_CODE, message } };
+}
+
 function convertWriteError(error: unknown): WriteResult {
   if (!(error instanceof ApiError) || isRetryable(error)) {
     throw error;
   }
   if (error.code === 'version_conflict') {
-    return {
-      status: 'conflict',
-      serverCopy: parseServerCopy(error.body.project as ProjectResponse),
-    };
+    return convertConflict(error.body.project as ProjectResponse);
   }
   if (error.code === 'project_deleted') {
     return { status: 'deleted' };
@@ -69,9 +80,20 @@ export function createProjectApi(
         return [parseServerCopy(response)];
       } catch (cause) {
         reportError(new Error(`Downloaded project ${response.id} is invalid`, { cause }));
+        useSyncStore.setState({ hasUnreadableCopy: true });
         return [];
       }
     });
+  }
+
+  /** An engine error must not keep the builder's inputs from syncing. */
+  function tryBuildPlanFields(project: Project): PlanFields {
+    try {
+      return buildPlanFields(project);
+    } catch (cause) {
+      reportError(new Error(`Failed to plan project ${project.id}`, { cause }));
+      return EMPTY_PLAN_FIELDS;
+    }
   }
 
   async function sendProject(projectId: string, body: ProjectRequest): Promise<WriteResult> {
@@ -109,11 +131,11 @@ export function createProjectApi(
 
     async putProject({ project, ...write }, baseVersion): Promise<WriteResult> {
       const body = { ...project, ...write, baseVersion };
-      const result = await sendProject(project.id, { ...body, ...buildPlanFields(project) });
+      const result = await sendProject(project.id, { ...body, ...tryBuildPlanFields(project) });
       // A valid project's plan can exceed the request limits. The builder's inputs must still sync.
       const mayBePlanFault =
         result.status === 'rejected' && INVALID_BODY_CODES.includes(result.rejection.code);
-      return mayBePlanFault ? sendProject(project.id, body) : result;
+      return mayBePlanFault ? sendProject(project.id, { ...body, ...EMPTY_PLAN_FIELDS }) : result;
     },
 
     async deleteProject(projectId, baseVersion): Promise<WriteResult> {

@@ -73,6 +73,20 @@ it('makes no copy when the contents differ only in key order and null fields', (
   expect(resolveWith({ project: local }, { project: server }).copy).toBeUndefined();
 });
 
+describe('a server copy with the content of baseRevision', () => {
+  const baseRevision = { project: serverProject, version: 1, updatedAt: EARLIER };
+
+  it('is replaced by the local edits, without a copy', () => {
+    expect(resolveWith({ baseRevision }, { version: 5 })).toEqual({
+      record: expect.objectContaining({ project: localProject, version: 6, baseVersion: 5 }),
+    });
+  });
+
+  it('is a conflict when a later edit restored that content', () => {
+    expect(resolveWith({ baseRevision }, { version: 5, updatedAt: LATER }).copy).toBeDefined();
+  });
+});
+
 it('reverts a delete when the server has unseen edits', () => {
   const { record } = resolveWith({ isDeleted: true, version: 1 }, {});
 

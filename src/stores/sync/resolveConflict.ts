@@ -3,7 +3,7 @@ import { createRecord, hasUnsyncedChanges } from '../records/projectRecord';
 import type { ProjectRecord, Revision } from '../records/projectRecord.schema';
 import type { RecordChange } from '../records/recordStore';
 import { hasSameContent } from './compareProjects';
-import { adoptOrderFields, adoptServerCopy } from './serverCopy';
+import { adoptServerCopy, rebaseRecord } from './serverCopy';
 
 const COPY_LABELS = { conflictCopy: 'other version', recoveredCopy: 'recovered' } as const;
 
@@ -12,6 +12,14 @@ function isLocalNewer(local: Revision, server: Revision): boolean {
   return local.version === server.version
     ? Date.parse(local.updatedAt) > Date.parse(server.updatedAt)
     : local.version > server.version;
+}
+
+/** Checkout raises the server's version without an edit, to refresh the project's cables. */
+function isUneditedSince(baseRevision: Revision | null, serverCopy: Revision): boolean {
+  return (
+    baseRevision?.updatedAt === serverCopy.updatedAt &&
+    hasSameContent(baseRevision.project, serverCopy.project)
+  );
 }
 
 function createCopyRecord(
@@ -37,6 +45,9 @@ export function resolveConflict(
   if (isFastForward || hasSameContent(record.project, serverCopy.project)) {
     return { record: adoptedRecord };
   }
+  if (isUneditedSince(record.baseRevision, serverCopy)) {
+    return { record: rebaseRecord(record, serverCopy) };
+  }
   if (record.isDeleted) {
     const notice = 'deleteReverted';
     return { record: { ...adoptedRecord, isDeleted: false, notice }, notice };
@@ -47,12 +58,7 @@ export function resolveConflict(
     return { record: { ...adoptedRecord, notice }, copy, notice };
   }
   return {
-    record: {
-      ...adoptOrderFields(record, serverCopy),
-      version: Math.max(record.version, serverCopy.version + 1),
-      baseVersion: serverCopy.version,
-      pendingWrite: null,
-    },
+    record: rebaseRecord(record, serverCopy),
     copy: createCopyRecord({ ...serverCopy, ownerId: record.ownerId }, 'conflictCopy', options),
     notice: 'conflictCopy',
   };

@@ -19,7 +19,19 @@ export function adoptServerCopy(record: ProjectRecord, serverCopy: Revision): Pr
     ...serverCopy,
     project,
     baseVersion: serverCopy.version,
+    baseRevision: null,
     pendingWrite: null,
     rejection: null,
+  };
+}
+
+/** Keeps the local revision, and makes its next write replace `serverCopy`. */
+export function rebaseRecord(record: ProjectRecord, serverCopy: Revision): ProjectRecord {
+  return {
+    ...adoptOrderFields(record, serverCopy),
+    version: Math.max(record.version, serverCopy.version + 1),
+    baseVersion: serverCopy.version,
+    baseRevision: serverCopy,
+    pendingWrite: null,
   };
 }

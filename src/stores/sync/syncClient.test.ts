@@ -141,6 +141,26 @@ describe('a rejected project', () => {
   });
 });
 
+describe('at the project limit', () => {
+  const rejection = { code: 'project_limit_reached', message: '' };
+
+  beforeEach(async () => {
+    await phone.createProject(buildProject({ id: 'first' }));
+    await phone.createProject(buildProject({ id: 'second' }));
+    await phone.editProject('van', { name: 'Edited' });
+    jest.spyOn(server, 'putProject').mockResolvedValueOnce({ status: 'rejected', rejection });
+    await phone.syncRecords();
+  });
+
+  it('marks every new project as rejected', () => {
+    expect(phone.getRecord('second').rejection).toEqual(rejection);
+  });
+
+  it('sends only edits after the first rejection', () => {
+    expect(listServerNames()).toEqual(['Edited']);
+  });
+});
+
 describe('downloading', () => {
   it('loads an invalidated project without a notice', async () => {
     await phone.editProject('van', { name: 'Edited' });
@@ -197,6 +217,17 @@ describe('uploadProject', () => {
     await phone.client.uploadProject('van');
 
     expect(server.revisions.get('van')?.version).toBe(2);
+  });
+
+  it('causes no conflict copy on a device with unsynced edits', async () => {
+    await tablet.editProject('van', { name: 'Tablet' });
+    await phone.client.uploadProject('van');
+    await phone.client.uploadProject('van');
+
+    await tablet.syncRecords();
+    await tablet.syncRecords();
+
+    expect(listServerNames()).toEqual(['Tablet']);
   });
 
   it('includes an edit made while it runs', async () => {

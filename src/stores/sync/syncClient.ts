@@ -1,8 +1,9 @@
+import type { Project } from '@/engine/project/project.schema';
 import { ApiError } from '@/lib/apiError';
 import { createSerialQueue } from '@/lib/createSerialQueue';
 
 import type { CopyOptions } from '../records/copyProject';
-import type { ProjectRecord, SyncNotice } from '../records/projectRecord.schema';
+import type { ProjectRecord, Rejection, SyncNotice } from '../records/projectRecord.schema';
 import type { RecordPersister } from '../records/recordPersister';
 import {
   applyChanges,
@@ -14,8 +15,14 @@ import {
 } from '../records/recordStore';
 import { hasSameContent } from './compareProjects';
 import { mergeServerState } from './mergeServerState';
-import type { ProjectApi, ServerState, WriteResult } from './projectApi';
+import {
+  PROJECT_LIMIT_CODE,
+  type ProjectApi,
+  type ServerState,
+  type WriteResult,
+} from './projectApi';
 import { ProjectSyncError } from './projectSyncError';
+import { listUploadIds, needsCreation } from './uploadQueue';
 import { applyWriteResult, createPendingWrite, needsUpload } from './writeTransitions';
 
 /** Above this many changed projects, one list request replaces the individual requests. */
@@ -29,14 +36,6 @@ export interface SyncDependencies {
   createId: () => string;
   isSignedIn: () => boolean;
   onNotice: (notice: SyncNotice) => void;
-}
-
-/** Deletes free room under the project limit; conflict copies precede the write that displaced them. */
-function getUploadRank(record: ProjectRecord): number {
-  if (record.isDeleted) {
-    return 0;
-  }
-  return record.baseVersion === 0 ? 1 : 2;
 }
 
 /**
@@ -76,8 +75,8 @@ export class SyncClient {
     return this.enqueue(() => this.downloadChanges());
   }
 
-  /** Resolves once the server has accepted the project's current content. */
-  uploadProject(projectId: string): Promise<void> {
+  /** Resolves to the project once the server has accepted its current content. */
+  uploadProject(projectId: string): Promise<Project> {
     return this.enqueue(async () => {
       for (;;) {
         const sentRecord = this.requireRecord(projectId);
@@ -91,7 +90,7 @@ export class SyncClient {
         }
         // The server ignores the body of a repeated write, so its cables may be out of date.
         if (status === 'accepted' && !sentRecord.pendingWrite && !needsUpload(record)) {
-          return;
+          return record.project;
         }
       }
     });
@@ -99,14 +98,26 @@ export class SyncClient {
 
   /** Resolves to the errors of individual projects, which do not block the others. */
   private async uploadChanges(): Promise<unknown[]> {
+    const { store } = this.dependencies;
     const errors: unknown[] = [];
-    for (const projectId of this.listUploadIds()) {
-      const record = getRecord(this.dependencies.store, projectId);
+    let limitRejection: Rejection | null = null;
+    for (const projectId of listUploadIds(this.listOwnedRecords(), this.isListStale)) {
+      const record = getRecord(store, projectId);
       if (!record) {
         continue;
       }
+      if (limitRejection && needsCreation(record)) {
+        // A full account would refuse every further new project.
+        if (!record.rejection) {
+          setRecord(store, projectId, { ...record, rejection: limitRejection });
+        }
+        continue;
+      }
       try {
-        await this.uploadRecord(record);
+        const result = await this.uploadRecord(record);
+        if (result.status === 'rejected' && result.rejection.code === PROJECT_LIMIT_CODE) {
+          limitRejection = result.rejection;
+        }
       } catch (error) {
         if (error instanceof ApiError && error.status === null) {
           throw error;
@@ -115,16 +126,6 @@ export class SyncClient {
       }
     }
     return errors;
-  }
-
-  private listUploadIds(): string[] {
-    const records = this.listOwnedRecords().filter(needsUpload);
-    const shouldRetryRejected =
-      this.isListStale || records.some((record) => record.isDeleted && !record.rejection);
-    return records
-      .filter((record) => shouldRetryRejected || !record.rejection)
-      .sort((a, b) => getUploadRank(a) - getUploadRank(b))
-      .map((record) => record.project.id);
   }
 
   private async uploadRecord(record: ProjectRecord): Promise<WriteResult> {

@@ -6,6 +6,7 @@ import { ApiError } from '@/lib/apiError';
 
 import { FakeProjectServer } from '../testing/fakeProjectServer';
 import { SimulatedDevice } from '../testing/simulatedDevice';
+import { ProjectSyncError } from './projectSyncError';
 import { needsUpload } from './writeTransitions';
 
 const MODEL_OPTIONS = { seed: 20270108, numRuns: 200 };
@@ -13,7 +14,10 @@ const MAX_ROUND_COUNT = 6;
 
 const actionArbitrary = fc.oneof(
   { weight: 4, arbitrary: fc.constantFrom('edit', 'sync') },
-  { weight: 3, arbitrary: fc.constantFrom('loseResponse', 'restart', 'editDuringSync') },
+  {
+    weight: 3,
+    arbitrary: fc.constantFrom('loseResponse', 'restart', 'editDuringSync', 'checkOut'),
+  },
   { weight: 2, arbitrary: fc.constantFrom('create', 'delete', 'deleteDuringSync', 'toggleOnline') },
 );
 const commandsArbitrary = fc.array(
@@ -29,6 +33,12 @@ function listEditIds(project: Project) {
 
 function sortById(projects: Project[]) {
   return [...projects].sort((a, b) => a.id.localeCompare(b.id));
+}
+
+function rethrowUnexpectedError(error: unknown) {
+  if (!(error instanceof ApiError || error instanceof ProjectSyncError)) {
+    throw error;
+  }
 }
 
 class Simulation {
@@ -49,6 +59,7 @@ class Simulation {
       loseResponse: () => this.syncDevice(device, { shouldLoseResponse: true }),
       editDuringSync: () => this.syncDevice(device, { onRequestHandled: editProject }),
       deleteDuringSync: () => this.syncDevice(device, { onRequestHandled: deleteProject }),
+      checkOut: () => this.uploadProject(device, projectIndex),
       toggleOnline: () => (device.isOnline = !device.isOnline),
       restart: () => device.restartApp(),
     };
@@ -82,14 +93,15 @@ class Simulation {
     }
   }
 
-  private async syncDevice(device: SimulatedDevice, network: Partial<SimulatedDevice> = {}) {
-    try {
-      await Object.assign(device, network).syncRecords();
-    } catch (error) {
-      if (!(error instanceof ApiError)) {
-        throw error;
-      }
+  private async uploadProject(device: SimulatedDevice, projectIndex: number) {
+    const project = device.projects[projectIndex];
+    if (project) {
+      await device.client.uploadProject(project.id).catch(rethrowUnexpectedError);
     }
+  }
+
+  private syncDevice(device: SimulatedDevice, network: Partial<SimulatedDevice> = {}) {
+    return Object.assign(device, network).syncRecords().catch(rethrowUnexpectedError);
   }
 }
 

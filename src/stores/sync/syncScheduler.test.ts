@@ -3,14 +3,11 @@ import { SyncScheduler } from './syncScheduler';
 const NETWORK_ERROR = new Error('Network Error');
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: 0 });
+  jest.setSystemTime(0);
   jest.spyOn(Math, 'random').mockReturnValue(1);
 });
 
-afterEach(() => {
-  jest.mocked(Math.random).mockRestore();
-  jest.useRealTimers();
-});
+afterEach(() => jest.mocked(Math.random).mockRestore());
 
 async function startFailingScheduler() {
   const startSeconds: number[] = [];

@@ -30,6 +30,7 @@ export function applyWriteResult(
           ...adoptOrderFields(settledRecord, result.serverCopy),
           version: Math.max(record.version, result.serverCopy.version),
           baseVersion: result.serverCopy.version,
+          baseRevision: record.version > result.serverCopy.version ? result.serverCopy : null,
         },
       };
     case 'conflict':

@@ -59,17 +59,29 @@ describe('saving', () => {
     jest.mocked(AsyncStorage.setItem).mockClear();
   });
 
-  it('writes a burst of edits once', async () => {
-    renameProject('First');
-    renameProject('Second');
+  it('writes a single edit at once', async () => {
+    renameProject('Edited');
+
+    await advanceTime(0);
+
+    expect(await readSavedName()).toBe('Edited');
+  });
+
+  it('writes the rest of a burst of edits once', async () => {
+    for (const name of ['First', 'Second', 'Third']) {
+      renameProject(name);
+      await advanceTime(10);
+    }
 
     await advanceTime(1000);
 
-    expect(AsyncStorage.setItem).toHaveBeenCalledTimes(1);
-    expect(await readSavedName()).toBe('Second');
+    expect(AsyncStorage.setItem).toHaveBeenCalledTimes(2);
+    expect(await readSavedName()).toBe('Third');
   });
 
   it('writes at once when the app leaves the foreground', async () => {
+    renameProject('First');
+    await advanceTime(0);
     renameProject('Edited');
 
     jest

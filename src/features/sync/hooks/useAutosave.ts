@@ -1,24 +1,29 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useThrottledCallback } from 'use-debounce';
 import { useStore } from 'zustand';
 
 import { recordStore, saveProjects } from '@/stores/projectStore';
 
-import { useDebouncedRecordListener } from './useDebouncedRecordListener';
+import { useRecordListener } from './useRecordListener';
 
+const SAVE_INTERVAL_MS = 200;
 const SAVE_RETRY_DELAY_MS = 5000;
 
-/** Saves after each burst of edits, when the app leaves the foreground, and after a failure. */
+/**
+ * Saves an edit at once, and throttles the rest of a burst.
+ * Also saves when the app leaves the foreground, and after a failure.
+ */
 export function useAutosave(): void {
   const saveError = useStore(recordStore, (state) => state.saveError);
 
-  useDebouncedRecordListener(saveProjects);
+  useRecordListener(useThrottledCallback(saveProjects, SAVE_INTERVAL_MS));
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', saveProjects);
     return () => {
       subscription.remove();
-      // An error boundary can unmount the app while a debounced save is waiting.
+      // An error boundary can unmount the app while a throttled save is waiting.
       saveProjects();
     };
   }, []);

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { queryClient } from '@/lib/queryClient';
 import { queryKeys } from '@/lib/queryKeys';
@@ -19,7 +20,10 @@ import { expireSession } from '@/stores/sessionActions';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { subscribeToEvents, type ServerEvent } from '../services/events.service';
-import { useDebouncedRecordListener } from './useDebouncedRecordListener';
+import { useRecordListener } from './useRecordListener';
+
+const UPLOAD_DEBOUNCE_MS = 200;
+const UPLOAD_MAX_WAIT_MS = 600;
 
 function showNotice(notice: SyncNotice): void {
   showToast({ message: SYNC_NOTICE_DISPLAYS[notice].title });
@@ -80,5 +84,7 @@ export function useServerSync(): void {
     });
   }, [services, accessToken, isOnline, isForeground]);
 
-  useDebouncedRecordListener(requestUpload);
+  useRecordListener(
+    useDebouncedCallback(requestUpload, UPLOAD_DEBOUNCE_MS, { maxWait: UPLOAD_MAX_WAIT_MS }),
+  );
 }

@@ -65,3 +65,12 @@ it('cancels a scheduled reconnect on unsubscribe', () => {
 
   expect(MockWebSocket.instances).toHaveLength(1);
 });
+
+it('closes a socket that opens after unsubscribe, without sending the token', () => {
+  startSubscription().unsubscribe();
+
+  getLatestSocket().onopen?.();
+
+  expect(getLatestSocket().close).toHaveBeenCalledTimes(2);
+  expect(getLatestSocket().send).not.toHaveBeenCalled();
+});

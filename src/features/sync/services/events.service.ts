@@ -29,6 +29,8 @@ function openSocket(options: SubscriptionOptions, onDisconnect: () => void): () 
 
   function closeSocket(): void {
     clearTimeout(idleTimer);
+    // On Android, `close` does nothing while the socket is connecting.
+    socket.onopen = (): void => socket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();
