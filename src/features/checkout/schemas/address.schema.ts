@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { textInputSchema } from '@/shared/utils/textInput.schema';
+
 import { POSTCODE_PATTERN } from '../utils/postcode';
 
 const MAX_FIELD_LENGTH = 100;
@@ -15,10 +17,10 @@ export const addressValuesSchema = z.object({
 
 export type AddressValues = z.infer<typeof addressValuesSchema>;
 
-const fieldSchema = z
-  .string()
-  .trim()
-  .max(MAX_FIELD_LENGTH, `Use ${MAX_FIELD_LENGTH} characters or fewer`);
+const fieldSchema = textInputSchema.max(
+  MAX_FIELD_LENGTH,
+  `Use ${MAX_FIELD_LENGTH} characters or fewer`,
+);
 
 export const addressSchema = z.object({
   recipientName: fieldSchema.min(1, 'Enter the name for the parcel'),
