@@ -32,6 +32,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26, a rightward drag anywhere pops the screen. These screens keep the edge swipe only. */
+const CANVAS_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 const EditAnswersRoute = withProject(EditAnswersScreen);
 const ProjectHubRoute = withProject(ProjectHubScreen);
 const ConfiguratorRoute = withProject(ConfiguratorScreen);
@@ -69,11 +72,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Configurator" component={ConfiguratorRoute} />
       <Stack.Screen name="Results" component={ResultsRoute} />
       <Stack.Screen name="Forecast" component={ForecastRoute} />
-      <Stack.Screen name="VanLayout" component={VanLayoutRoute} />
+      <Stack.Screen name="VanLayout" component={VanLayoutRoute} options={CANVAS_SCREEN_OPTIONS} />
       <Stack.Screen name="ShoppingList" component={ShoppingListRoute} />
       <Stack.Screen name="Checkout" component={CheckoutRoute} />
       <Stack.Screen name="OrderDetail" component={OrderDetailRoute} />
-      <Stack.Screen name="Schematic" component={SchematicRoute} />
+      <Stack.Screen name="Schematic" component={SchematicRoute} options={CANVAS_SCREEN_OPTIONS} />
       <Stack.Screen name="FittingGuide" component={FittingGuideRoute} />
       <Stack.Group screenOptions={{ presentation: 'modal' }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />

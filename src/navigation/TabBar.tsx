@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
@@ -33,6 +33,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-label={route.name}
               aria-selected={isSelected}
+              // The `tab` role maps to no iOS trait, so VoiceOver would read a plain label.
+              aria-valuetext={Platform.select({
+                ios: `Tab ${index + 1} of ${state.routes.length}`,
+              })}
               pressedScale={0.92}
               onPress={() => selectTab(route)}
               style={styles.tab}

@@ -23,7 +23,10 @@ export const linking: LinkingOptions<RootStackParamList> = {
       ApplianceForm: `${PROJECT_PATH}/appliance`,
       Results: `${PROJECT_PATH}/system`,
       Forecast: `${PROJECT_PATH}/forecast`,
-      VanLayout: `${PROJECT_PATH}/layout`,
+      VanLayout: {
+        path: `${PROJECT_PATH}/layout`,
+        parse: { initialTab: (value) => (value === 'lengths' ? value : 'floorPlan') },
+      },
       ShoppingList: `${PROJECT_PATH}/shopping-list`,
       AddPart: `${PROJECT_PATH}/add-part`,
       Checkout: {

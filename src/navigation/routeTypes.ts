@@ -40,6 +40,7 @@ export type RootStackParamList = {
 declare global {
   // React Navigation types `useNavigation` through this namespace, so features need no import.
   namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
     interface RootParamList extends RootStackParamList {}
   }
 }
