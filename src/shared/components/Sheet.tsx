@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,6 +30,11 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    // An open keyboard would cover the sheet's buttons.
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
 
   return (
     <Modal

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -28,25 +29,27 @@ export function ToastHost(): ReactElement | null {
   const { message, action } = toast;
   const bottom = (bottomOffset ?? insets.bottom + sizes.tabBar) + spacing.md;
   const content = (
-    <Animated.View role="status" entering={FadeInDown} style={[styles.toast, { bottom }]}>
-      <AppText variant="captionStrong" color="inverse" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <PressableScale
-          role="button"
-          style={styles.action}
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        >
-          <AppText variant="bodyStrong" color="inverseAccent">
-            {action.label}
-          </AppText>
-        </PressableScale>
-      )}
-    </Animated.View>
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.frame, { bottom }]}>
+      <Animated.View role="status" entering={FadeInDown} style={styles.toast}>
+        <AppText variant="captionStrong" color="inverse" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <PressableScale
+            role="button"
+            style={styles.action}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <AppText variant="bodyStrong" color="inverseAccent">
+              {action.label}
+            </AppText>
+          </PressableScale>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 
   // iOS presents modal screens above the root view.
@@ -60,10 +63,8 @@ export function ToastHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  frame: { position: 'absolute', left: spacing.screen, right: spacing.screen },
   toast: {
-    position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.button,
