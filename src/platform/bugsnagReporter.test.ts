@@ -10,7 +10,8 @@ const reporter = startBugsnagReporter('0123456789abcdef0123456789abcdef');
 
 /** Resolves to the events that the real SDK posted. */
 async function deliverError() {
-  await new Promise((resolve) => Bugsnag.notify(new Error('failed'), undefined, resolve));
+  Bugsnag.notify(new Error('failed'));
+  await jest.runAllTimersAsync();
   return fetchMock.mock.calls
     .filter(([url]) => url === 'https://notify.bugsnag.com')
     .flatMap(([, { body }]) => JSON.parse(body).events);

@@ -5,7 +5,6 @@ import { Share } from 'react-native';
 
 import type { Sharing } from './services';
 
-const A4_SIZE_PT = { width: 595, height: 842 };
 const UNSAFE_FILE_NAME_CHARACTERS = /[^\w-]+/g;
 
 function buildPdfFileName(title: string): string {
@@ -17,8 +16,16 @@ export const nativeSharing: Sharing = {
     await Share.share({ title, message }, { subject: title });
   },
 
-  async sharePdf({ title, html }) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_PT });
+  async sharePdf({ title, html, pageFormat: { width, height, margin } }) {
+    const { uri } = await printToFileAsync({
+      html,
+      width,
+      height,
+      // iOS takes its margins from this option, and Android from the document's `@page` rule.
+      margins: { top: margin, right: margin, bottom: margin, left: margin },
+      // Android's WebView otherwise applies the system font scale, which overflows the diagram's boxes.
+      textZoom: 100,
+    });
     // expo-print names its output with a UUID, which the share sheet would show.
     const namedFile = new File(Paths.cache, buildPdfFileName(title));
     await new File(uri).move(namedFile, { overwrite: true });

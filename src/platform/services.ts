@@ -9,10 +9,17 @@ export interface CrashReporter {
   setUserId(userId: string | null): void;
 }
 
+interface PdfSource {
+  /** Also names the file. */
+  title: string;
+  html: string;
+  /** In points. */
+  pageFormat: { width: number; height: number; margin: number };
+}
+
 export interface Sharing {
   shareText(content: { title: string; message: string }): Promise<void>;
-  /** Renders `html` as an A4 PDF and opens the share sheet. `title` also names the file. */
-  sharePdf(content: { title: string; html: string }): Promise<void>;
+  sharePdf(source: PdfSource): Promise<void>;
 }
 
 /** The adapters that an entry point passes to the app. */

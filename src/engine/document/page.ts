@@ -1,10 +1,10 @@
 import { MIN_FONT_SIZE } from '../schematic/metrics';
 
-const A4_SIZE_PT = { width: 595, height: 842 };
-export const PAGE_MARGIN_PT = 26;
-export const CONTENT_WIDTH_PT = A4_SIZE_PT.width - 2 * PAGE_MARGIN_PT;
+/** A4, in points. */
+export const PAGE_FORMAT = { width: 595, height: 842, margin: 26 };
+export const CONTENT_WIDTH_PT = PAGE_FORMAT.width - 2 * PAGE_FORMAT.margin;
 /** What a diagram sheet's heading and legend leave of the page. */
-export const SHEET_HEIGHT_PT = A4_SIZE_PT.height - 2 * PAGE_MARGIN_PT - 86;
+export const SHEET_HEIGHT_PT = PAGE_FORMAT.height - 2 * PAGE_FORMAT.margin - 86;
 
 const MIN_FONT_SIZE_PT = 7;
 /** Points per sheet unit. */

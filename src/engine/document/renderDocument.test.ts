@@ -82,6 +82,23 @@ describe('renderDocument', () => {
     expect(renderProject(budgetWeekender).markup).toContain('This plan is not a certificate.');
   });
 
+  it('lists the 230 V appliances, which the diagram omits', () => {
+    const kettle = buildAppliance({ name: 'Kettle', kind: 'AC', watts: 2000, hookupOnly: true });
+
+    const { markup } = renderProject(buildProject({ appliances: [kettle] }));
+
+    expect(markup).toContain('Kettle, 2,000 W, hookup only');
+  });
+
+  it('marks a panel’s own lead as ready-made in the cable table', () => {
+    const { plan, markup } = renderProject(topSpecInduction);
+    const { label } = plan.cables.find((cable) => cable.supplied && cable.conductorType === 'pv')!;
+
+    const rows = markup.split('<h2>Cables')[1]!.split('</tr>');
+
+    expect(rows.find((row) => row.includes(`>${label}<`))).toContain('Ready-made');
+  });
+
   it('has a label for each end of each parallel conductor', () => {
     const { plan, markup } = renderProject(topSpecInduction);
     const { label, conductorCount } = plan.cables.find(({ id }) => id === 'inverter:positive')!;

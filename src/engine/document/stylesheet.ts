@@ -1,13 +1,13 @@
 import type { DrawingPalette } from '@/lib/palette';
 
 import { type Html, html } from './html';
-import { PAGE_MARGIN_PT } from './page';
+import { PAGE_FORMAT } from './page';
 
 export function renderStylesheet(palette: DrawingPalette): Html {
   return html`<style>
     @page {
       size: A4;
-      margin: ${PAGE_MARGIN_PT}pt;
+      margin: ${PAGE_FORMAT.margin}pt;
       @bottom-right {
         content: 'Page ' counter(page) ' of ' counter(pages);
         font:

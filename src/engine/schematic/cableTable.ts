@@ -1,4 +1,3 @@
-import { formatNumber } from '../format';
 import { describeTermination } from '../wiring/cableText';
 import type { Cable, Circuit, Netlist, Terminal, Termination } from '../wiring/wiring.types';
 
@@ -20,7 +19,7 @@ export function formatFuse({ fuseA }: Cable): string {
 }
 
 export function formatDrop({ dropPct }: Cable): string {
-  return dropPct === null ? NOT_APPLICABLE : `${formatNumber(dropPct, 1)}%`;
+  return dropPct === null ? NOT_APPLICABLE : `${dropPct.toFixed(1)}%`;
 }
 
 /** Formats one end of a cable, as in: M8 lug on “BATT −”. */

@@ -1,6 +1,7 @@
 import type { DrawingPalette } from '@/lib/palette';
 
-import { formatGauge } from '../../wiring/cableText';
+import { formatLength } from '../../format';
+import { formatGauge, formatInlineName } from '../../wiring/cableText';
 import type { Cable } from '../../wiring/wiring.types';
 import { type Html, html } from '../html';
 import { renderCableTag } from './fragments';
@@ -16,9 +17,11 @@ function renderLabels(cable: Cable, palette: DrawingPalette): Html[] {
     .map(
       ({ name, marking, otherName }) =>
         html`<div class="cutout block">
-          <p class="single-line">${renderCableTag(cable, palette)} ${formatGauge(cable)}</p>
+          <p class="single-line">
+            ${renderCableTag(cable, palette)} ${formatGauge(cable)} · ${formatLength(cable.lengthM)}
+          </p>
           <p class="single-line"><b>“${marking}”</b> ${name}</p>
-          <p class="single-line muted">to ${otherName}</p>
+          <p class="single-line muted">to ${formatInlineName(otherName)}</p>
         </div>`,
     );
 }

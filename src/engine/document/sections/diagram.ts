@@ -1,9 +1,9 @@
 import type { DrawingPalette } from '@/lib/palette';
 
 import { formatList } from '../../format';
-import { drawElements } from '../../schematic/drawing/drawSchematic';
+import { drawElements, listShapes } from '../../schematic/drawing/drawSchematic';
 import { drawLegend } from '../../schematic/drawing/drawTitleBlock';
-import { listRedactedShapes, listShapes } from '../../schematic/drawing/listShapes';
+import { redactDrawing } from '../../schematic/drawing/redactDrawing';
 import type { Shape } from '../../schematic/drawing/shape.types';
 import { drawRect, drawText } from '../../schematic/drawing/shapes';
 import { centreRect, getCentre, getBounds } from '../../schematic/geometry';
@@ -48,7 +48,7 @@ function renderOverview(schematic: Schematic, sheets: Sheet[], palette: DrawingP
   const bounds = getBounds(sheets.map((sheet) => sheet.bounds));
   const scale = Math.min(CONTENT_WIDTH_PT / bounds.width, OVERVIEW_HEIGHT_PT / bounds.height);
   const shapes = [
-    ...listRedactedShapes(drawElements(schematic, palette)),
+    ...listShapes(redactDrawing(drawElements(schematic, palette))),
     ...sheets.flatMap((sheet) => drawSheetMarker(sheet, scale, palette)),
   ];
   const entries = sheets.map(

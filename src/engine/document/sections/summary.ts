@@ -29,6 +29,23 @@ function renderMainPart({ title, headline = '', qty, item }: PlanComponent): Htm
   </tr>`;
 }
 
+/** They plug into sockets, so they have no cable and appear nowhere in the diagram. */
+function renderMainsAppliances({ appliances }: Project): Html | false {
+  const descriptions = appliances
+    .filter(({ enabled, kind }) => enabled && kind === 'AC')
+    .map(
+      ({ qty, name, watts, hookupOnly }) =>
+        `${qty > 1 ? `${qty} × ` : ''}${name}, ${formatNumber(watts)} W${hookupOnly ? ', hookup only' : ''}`,
+    );
+  return (
+    descriptions.length > 0 &&
+    html`<tr>
+      <td class="value muted">230 V appliances</td>
+      <td colspan="2">${descriptions.join(' · ')}</td>
+    </tr>`
+  );
+}
+
 export function renderSummary(project: Project, plan: Plan): Html {
   const facts = [
     project.vanModel,
@@ -50,6 +67,7 @@ export function renderSummary(project: Project, plan: Plan): Html {
     <h2>Your system</h2>
     <table>
       ${plan.components.filter(({ role }) => isMainRole(role) || role === 'bms').map(renderMainPart)}
+      ${renderMainsAppliances(project)}
     </table>
     <h2>Before you start</h2>
     <ul>

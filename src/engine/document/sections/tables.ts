@@ -28,8 +28,16 @@ function renderCableEnd(name: string, terminal: Terminal, termination: Terminati
     <p class="muted">${describeConnection(terminal, termination)}</p>`;
 }
 
+/** A panel's own lead has a gauge and a colour, but must not be mistaken for a cable to cut. */
+function describeMaterial({ supplied, gaugeMm2, colour }: Cable): string | null {
+  if (supplied && gaugeMm2 !== null) {
+    return 'Ready-made';
+  }
+  return colour && COLOUR_NAMES[colour];
+}
+
 function renderCableRow(cable: Cable, fuses: Fuse[], palette: DrawingPalette): Html {
-  const { fault, colour } = cable;
+  const { fault } = cable;
   const protection =
     cable.conductorType === 'mains'
       ? 'Breaker'
@@ -49,7 +57,7 @@ function renderCableRow(cable: Cable, fuses: Fuse[], palette: DrawingPalette): H
     </td>
     <td class="value">
       <b>${formatGauge(cable)}</b>
-      <p class="muted">${colour && COLOUR_NAMES[colour]}</p>
+      <p class="muted">${describeMaterial(cable)}</p>
     </td>
     <td class="value">
       ${formatFuse(cable)}

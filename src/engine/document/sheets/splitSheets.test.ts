@@ -7,8 +7,7 @@ import { findObstructedWires, findOverlaps } from '../../schematic/testing/geome
 import { samplePlans } from '../../schematic/testing/samplePlans';
 import { topSpecInduction } from '../../schematic/testing/sampleVans';
 import { testCatalogue } from '../../testing/testCatalogue';
-import { drawElements } from '../../schematic/drawing/drawSchematic';
-import { listShapes } from '../../schematic/drawing/listShapes';
+import { drawElements, listShapes } from '../../schematic/drawing/drawSchematic';
 import { type Sheet, splitSheets } from './splitSheets';
 
 const samples = samplePlans(200).map(({ plan }) => ({

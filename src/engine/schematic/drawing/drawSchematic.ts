@@ -51,6 +51,11 @@ export function drawElements(
   };
 }
 
+/** Returns every shape from back to front. */
+export function listShapes({ background, foreground }: Drawing): Shape[] {
+  return [...background, ...foreground].flatMap((figure) => figure.shapes);
+}
+
 export function drawSchematic(
   schematic: Schematic,
   title: string,

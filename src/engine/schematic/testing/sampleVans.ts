@@ -2,6 +2,7 @@ import { buildAppliance, buildProject, buildStandardAppliance } from '../../test
 
 export const budgetWeekender = buildProject({
   name: 'Weekend Transporter',
+  vanModel: 'Volkswagen Transporter',
   wheelbase: 'short',
   systemTier: 'budget',
   monitorTier: 'shunt',
@@ -12,6 +13,7 @@ export const premiumOffGrid = buildProject({ usage: 'offgrid', monitorTier: 'com
 
 const inductionPreset = buildProject({
   name: 'Full-time Sprinter',
+  vanModel: 'Mercedes-Benz Sprinter',
   wheelbase: 'long',
   roofAreaM2: 6,
   usage: 'fulltime',

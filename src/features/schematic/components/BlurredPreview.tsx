@@ -1,17 +1,16 @@
 import { BlurTargetView, BlurView } from 'expo-blur';
 import { type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 
 import type { Plan } from '@/engine/plan.types';
 import { drawElements } from '@/engine/schematic/drawing/drawSchematic';
-import { listRedactedShapes } from '@/engine/schematic/drawing/listShapes';
+import { redactDrawing } from '@/engine/schematic/drawing/redactDrawing';
 import type { Size } from '@/engine/schematic/geometry';
 import { layoutSchematic } from '@/engine/schematic/layoutSchematic';
 import { drawingPalette } from '@/lib/theme';
 
 import { getOpeningCamera, getVisibleRect } from '../utils/camera';
-import { ShapeList } from './ShapeList';
+import { DrawingSvg } from './DrawingSvg';
 
 const PREVIEW_SCALE = 0.62;
 const BLUR_INTENSITY = 14;
@@ -20,14 +19,11 @@ const BLUR_INTENSITY = 14;
 export function BlurredPreview({ plan, viewport }: { plan: Plan; viewport: Size }): ReactElement {
   const blurTargetRef = useRef<View>(null);
   const schematic = useMemo(() => layoutSchematic(plan), [plan]);
-  const shapes = useMemo(
-    () => listRedactedShapes(drawElements(schematic, drawingPalette)),
+  const drawing = useMemo(
+    () => redactDrawing(drawElements(schematic, drawingPalette)),
     [schematic],
   );
-  const { x, y, width, height } = getVisibleRect(
-    getOpeningCamera(schematic, viewport, PREVIEW_SCALE),
-    viewport,
-  );
+  const region = getVisibleRect(getOpeningCamera(schematic, viewport, PREVIEW_SCALE), viewport);
 
   return (
     <View
@@ -37,9 +33,7 @@ export function BlurredPreview({ plan, viewport }: { plan: Plan; viewport: Size 
       style={StyleSheet.absoluteFill}
     >
       <BlurTargetView ref={blurTargetRef} style={styles.paper}>
-        <Svg {...viewport} viewBox={`${x} ${y} ${width} ${height}`}>
-          <ShapeList shapes={shapes} />
-        </Svg>
+        <DrawingSvg drawing={drawing} region={region} scale={PREVIEW_SCALE} />
       </BlurTargetView>
       <BlurView
         blurTarget={blurTargetRef}

@@ -9,7 +9,6 @@ import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { PressableScale } from '@/shared/components/PressableScale';
 
-import { COLUMN_WIDTHS } from '../hooks/useHasColumns';
 import { describeLengthAction } from '../utils/cableDescription';
 
 interface CableLengthCellProps {
@@ -41,7 +40,7 @@ export function CableLengthCell({ cable, onEditLength }: CableLengthCellProps): 
 
 const styles = StyleSheet.create({
   cell: {
-    minWidth: COLUMN_WIDTHS.length,
+    minWidth: 50,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatFuse } from '@/engine/schematic/cableTable';
 import { formatGauge, formatInlineName } from '@/engine/wiring/cableText';
 import type { Cable } from '@/engine/wiring/wiring.types';
 import { layout, radii, spacing, tones } from '@/lib/theme';
@@ -10,9 +9,13 @@ import { CableLabel } from '@/shared/components/CableLabel';
 import { Icon } from '@/shared/components/Icon';
 import { PressableScale } from '@/shared/components/PressableScale';
 
-import { COLUMN_WIDTHS, useHasColumns } from '../hooks/useHasColumns';
 import { describeCable, describeProtection } from '../utils/cableDescription';
 import { CableLengthCell } from './CableLengthCell';
+
+/** At 100% text size, a narrower window puts the gauge and fuse below the names. */
+const MIN_WINDOW_WIDTH_FOR_COLUMNS = 375;
+/** At 100% text size, names with less room than this wrap below the label. */
+const MIN_NAMES_WIDTH = 112;
 
 export interface CableActions {
   onOpenCable: (cableId: string) => void;
@@ -24,11 +27,11 @@ export function CableRow({
   onOpenCable,
   onEditLength,
 }: CableActions & { cable: Cable }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   const { fault } = cable;
-  const hasColumns = useHasColumns() && !fault;
-  const summary = fault
-    ? `${formatGauge(cable)}. ${fault.remedy}`
-    : [formatGauge(cable), describeProtection(cable)].filter(Boolean).join(' · ');
+  const hasColumns = width / fontScale >= MIN_WINDOW_WIDTH_FOR_COLUMNS && !fault;
+  const gauge = cable.supplied ? 'Ready-made' : formatGauge(cable);
+  const protection = describeProtection(cable);
 
   return (
     <View style={[styles.row, fault && styles.fault]}>
@@ -42,27 +45,35 @@ export function CableRow({
           <CableLabel cable={cable} />
           {fault && <Icon name="warning" color="error" />}
         </View>
-        <View style={layout.fill}>
-          <AppText variant="captionStrong">{cable.fromName}</AppText>
-          <AppText variant="caption" color={fault ? 'secondary' : 'muted'}>
-            to {formatInlineName(cable.toName)}
-          </AppText>
-          {!hasColumns && (
-            <AppText variant="captionStrong" color={fault ? 'error' : 'primary'}>
-              {summary}
+        <View style={[styles.names, { flexBasis: MIN_NAMES_WIDTH * fontScale }]}>
+          <View style={layout.fill}>
+            <AppText variant="captionStrong">{cable.fromName}</AppText>
+            <AppText variant="caption" color={fault ? 'secondary' : 'muted'}>
+              to {formatInlineName(cable.toName)}
             </AppText>
+            {!hasColumns && (
+              <AppText
+                variant="captionStrong"
+                color={fault ? 'error' : 'primary'}
+                style={styles.summary}
+              >
+                {fault
+                  ? `${gauge}. ${fault.remedy}`
+                  : [gauge, protection].filter(Boolean).join(' · ')}
+              </AppText>
+            )}
+          </View>
+          {hasColumns && (
+            <View style={styles.ratings}>
+              <AppText variant="captionStrong">{gauge}</AppText>
+              {protection !== null && (
+                <AppText variant="small" color="muted">
+                  {protection}
+                </AppText>
+              )}
+            </View>
           )}
         </View>
-        {hasColumns && (
-          <>
-            <AppText variant="captionStrong" align="right" style={{ width: COLUMN_WIDTHS.gauge }}>
-              {formatGauge(cable)}
-            </AppText>
-            <AppText variant="caption" align="right" style={{ width: COLUMN_WIDTHS.fuse }}>
-              {formatFuse(cable)}
-            </AppText>
-          </>
-        )}
       </PressableScale>
       <CableLengthCell cable={cable} onEditLength={onEditLength} />
     </View>
@@ -81,6 +92,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: tones.error.background,
   },
-  cable: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  label: { alignItems: 'center', gap: spacing.xs, marginRight: spacing.sm },
+  cable: { ...layout.wrap, flex: 1, alignItems: 'center', paddingVertical: spacing.lg },
+  label: { alignItems: 'center', gap: spacing.xs },
+  names: { ...layout.row, gap: spacing.sm, flexGrow: 1, flexShrink: 1 },
+  summary: { marginTop: spacing.xxs },
+  ratings: { alignItems: 'flex-end', gap: spacing.xxs },
 });

@@ -1,52 +1,22 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 
 import type { Plan } from '@/engine/plan.types';
 import { groupCablesByCircuit } from '@/engine/schematic/cableTable';
 import type { Cable } from '@/engine/wiring/wiring.types';
 import { layout, spacing } from '@/lib/theme';
-import { AppText } from '@/shared/components/AppText';
 import { CardSegment } from '@/shared/components/CardSegment';
+import { ListSectionHeader } from '@/shared/components/ListSectionHeader';
 
-import { COLUMN_WIDTHS, useHasColumns } from '../hooks/useHasColumns';
 import { type CableActions, CableRow } from './CableRow';
 
 /** The mean of rows, section headers and empty section footers is at least this. */
 const MIN_CELL_HEIGHT = 40;
 const VISIBLE_CELL_COUNT = 14;
-const COLUMNS = [
-  { name: 'Gauge', width: COLUMN_WIDTHS.gauge },
-  { name: 'Fuse', width: COLUMN_WIDTHS.fuse },
-  { name: 'Length', width: COLUMN_WIDTHS.length + spacing.sm },
-];
-
-function CircuitHeader({ name }: { name: string }): ReactElement {
-  const hasColumns = useHasColumns();
-
-  return (
-    <View style={styles.header}>
-      <AppText role="heading" variant="label" color="muted" style={layout.fill}>
-        {name}
-      </AppText>
-      {hasColumns &&
-        COLUMNS.map((column) => (
-          <AppText
-            key={column.name}
-            aria-hidden
-            variant="label"
-            color="muted"
-            align="right"
-            style={{ width: column.width }}
-          >
-            {column.name}
-          </AppText>
-        ))}
-    </View>
-  );
-}
 
 interface CableTableProps extends CableActions {
   plan: Plan;
+  header: ReactElement;
   /** The scroll offset to restore, so that a builder resumes at the row that they opened. */
   initialOffset: number;
   onUnmount: (offset: number) => void;
@@ -54,6 +24,7 @@ interface CableTableProps extends CableActions {
 
 export function CableTable({
   plan,
+  header,
   initialOffset,
   onUnmount,
   ...actions
@@ -87,7 +58,9 @@ export function CableTable({
       sections={sections}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
-      renderSectionHeader={({ section }) => <CircuitHeader name={section.name} />}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      renderSectionHeader={({ section }) => <ListSectionHeader label={section.name} />}
       renderItem={({ item, index, section }) => (
         <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
           <CableRow cable={item} {...actions} />
@@ -99,11 +72,5 @@ export function CableTable({
 
 const styles = StyleSheet.create({
   content: { ...layout.screenContent, gap: 0, paddingTop: 0 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    paddingTop: spacing.lg,
-    paddingRight: spacing.md,
-    paddingBottom: spacing.sm,
-  },
+  header: { paddingBottom: spacing.md },
 });

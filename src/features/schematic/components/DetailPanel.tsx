@@ -27,13 +27,7 @@ export function DetailPanel({ title, leading, onClose, children }: DetailPanelPr
       <BottomBar rounded>
         <View style={styles.header}>
           {leading}
-          <AppText
-            role="heading"
-
-            variant="bodyStrong"
-            numberOfLines={2}
-            style={layout.fill}
-          >
+          <AppText role="heading" variant="bodyStrong" numberOfLines={2} style={layout.fill}>
             {title}
           </AppText>
           <IconButton icon="close" label="Close details" variant="plain" onPress={onClose} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatCount } from '@/engine/format';
 import type { Plan } from '@/engine/plan.types';
@@ -13,13 +13,14 @@ import { IconTile } from '@/shared/components/IconTile';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
+import { useIsShortWindow } from '@/shared/hooks/useIsShortWindow';
 import { OFFLINE_ORDERING_MESSAGE } from '@/shared/utils/offlineMessage';
 
 import { BlurredPreview } from './BlurredPreview';
 import { MeasuredCanvas } from './MeasuredCanvas';
 
-/** The prompt does not scroll, so its button must stay on a small screen at any text size. */
-const MAX_FONT_SCALE = 1.5;
+/** Keeps the header and the button on a small screen. Larger text scrolls. */
+const MAX_PROMPT_HEIGHT_FRACTION = 0.5;
 
 export function LockedSchematic({
   projectId,
@@ -30,24 +31,28 @@ export function LockedSchematic({
 }): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isShortWindow = useIsShortWindow();
+  const maxHeight = useWindowDimensions().height * MAX_PROMPT_HEIGHT_FRACTION;
 
   const orderPrompt = (
     <BottomBar rounded>
-      <View style={styles.prompt}>
-        {isOnline && <IconTile icon="lock-closed" tone="solid" />}
-        <AppText role="heading" variant="figure" align="center">
-          {formatCount(plan.cables.length, 'cable')}, worked out
-        </AppText>
-        <AppText color="muted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          Order any part for this build, even one fuse, to see every length, gauge and fuse.
-        </AppText>
-      </View>
-      {!isOnline && (
-        <Banner tone="warning" icon="cloud-offline-outline" message={OFFLINE_ORDERING_MESSAGE} />
-      )}
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} style={{ maxHeight }}>
+        <View style={styles.prompt}>
+          {isOnline && !isShortWindow && <IconTile icon="lock-closed" tone="solid" />}
+          <AppText role="heading" variant="figure" align="center">
+            {formatCount(plan.cables.length, 'cable')}, worked out
+          </AppText>
+          <AppText color="muted" align="center">
+            Order any part for this build, even one fuse, to see every length, gauge and fuse.
+          </AppText>
+        </View>
+        {!isOnline && (
+          <Banner tone="warning" icon="cloud-offline-outline" message={OFFLINE_ORDERING_MESSAGE} />
+        )}
+      </ScrollView>
       <Button
         label="Go to shopping list"
-        onPress={() => navigation.navigate('ShoppingList', { projectId })}
+        onPress={() => navigation.navigate('ShoppingList', { projectId }, { pop: true })}
       />
     </BottomBar>
   );

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 
 import type { Drawing } from '@/engine/schematic/drawing/shape.types';
 import type { Size } from '@/engine/schematic/geometry';
@@ -16,11 +16,16 @@ export const OverviewLayer = memo(function OverviewLayer({
 }: {
   drawing: Drawing;
   size: Size;
-}): ReactElement {
+}): ReactElement | null {
+  // Each shape is a native view, so the sharp layer's few hundred are shown before these thousands.
+  const deferredDrawing = useDeferredValue<Drawing | null>(drawing, null);
   const { width, height } = size;
   const scale = Math.min(
     MAX_SIDE_DP / Math.max(width, height),
     Math.sqrt(MAX_AREA_DP2 / (width * height)),
   );
-  return <DiagramLayer drawing={drawing} region={{ x: 0, y: 0, width, height }} scale={scale} />;
+  const region = { x: 0, y: 0, width, height };
+  return (
+    deferredDrawing && <DiagramLayer drawing={deferredDrawing} region={region} scale={scale} />
+  );
 });

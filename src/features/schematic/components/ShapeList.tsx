@@ -18,7 +18,21 @@ function renderShape(shape: Shape, index: number): ReactElement {
   }
 }
 
+interface ShapeListProps {
+  shapes: Shape[];
+  omitsText: boolean;
+}
+
 /** Memoised, so that moving the camera renders only the figures that come into view. */
-export const ShapeList = memo(function ShapeList({ shapes }: { shapes: Shape[] }): ReactElement {
-  return <>{shapes.map(renderShape)}</>;
+export const ShapeList = memo(function ShapeList({
+  shapes,
+  omitsText,
+}: ShapeListProps): ReactElement {
+  return (
+    <>
+      {shapes.map((shape, index) =>
+        omitsText && shape.tag === 'text' ? null : renderShape(shape, index),
+      )}
+    </>
+  );
 });

@@ -95,6 +95,7 @@ export function UnlockedSchematic({
       </BottomBar>
     );
   };
+  const errorBanner = <PlanErrorBanner projectId={project.id} plan={plan} />;
   const shareButton = (
     <IconButton
       icon="share-outline"
@@ -112,7 +113,7 @@ export function UnlockedSchematic({
     >
       <View style={styles.toolbar}>
         <SegmentedControl label="View" options={TABS} value={tab} onChange={setTab} />
-        {!hasDetails && <PlanErrorBanner projectId={project.id} plan={plan} />}
+        {tab === 'diagram' && !hasDetails && errorBanner}
       </View>
       <MeasuredCanvas isHidden={tab !== 'diagram'}>
         {(viewport) => (
@@ -130,6 +131,7 @@ export function UnlockedSchematic({
       {tab === 'cables' && (
         <CableTable
           plan={plan}
+          header={errorBanner}
           initialOffset={tableOffset}
           onUnmount={setTableOffset}
           onOpenCable={openCable}

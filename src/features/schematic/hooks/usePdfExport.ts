@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { PAGE_FORMAT } from '@/engine/document/page';
 import { renderDocument } from '@/engine/document/renderDocument';
 import type { Plan } from '@/engine/plan.types';
 import type { Project } from '@/engine/project/project.schema';
@@ -21,6 +22,7 @@ export function usePdfExport(project: Project, plan: Plan): PdfExport {
       sharing.sharePdf({
         title: `${project.name} wiring plan`,
         html: renderDocument({ project, plan, catalogue, palette: drawingPalette }),
+        pageFormat: PAGE_FORMAT,
       }),
     // The PDF is made on the phone, so the export must not wait for a connection.
     networkMode: 'always',

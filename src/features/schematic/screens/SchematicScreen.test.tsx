@@ -10,7 +10,11 @@ import type { Project } from '@/engine/project/project.schema';
 import { locateSelection } from '@/engine/schematic/hitTest';
 import { layoutSchematic } from '@/engine/schematic/layoutSchematic';
 import { vanWithRedRun } from '@/engine/schematic/testing/sampleVans';
-import { buildProject, buildStandardAppliance } from '@/engine/testing/buildProject';
+import {
+  buildAppliance,
+  buildProject,
+  buildStandardAppliance,
+} from '@/engine/testing/buildProject';
 import { testCatalogue } from '@/engine/testing/testCatalogue';
 import { seedProjects } from '@/stores/testing/seedStores';
 import { pressButton, pressControl } from '@/testing/interactions';
@@ -81,6 +85,17 @@ describe('diagram', () => {
       .UNSAFE_getAllByType(Svg)
       .flatMap(({ props }) => [props.width, props.height]);
     expect(Math.max(...sides.filter(Number.isFinite))).toBeLessThan(ANDROID_MAX_SVG_SIDE_DP);
+  });
+
+  it('mounts no text in the overview of a sheet with 150 appliances', async () => {
+    const appliances = Array.from({ length: 150 }, (_, index) =>
+      buildAppliance({ id: `light${index}`, watts: 5, hoursPerDay: 1 }),
+    );
+
+    await renderSchematic({ ...unlockedProject, appliances });
+
+    const overview = screen.UNSAFE_getAllByType(Svg).find(({ props }) => props.width === 1100)!;
+    expect(overview.findAllByType(SvgText).length).toBe(0);
   });
 
   it('shows the details of the cable that cableId names', async () => {
@@ -176,6 +191,7 @@ describe('actions', () => {
       expect(services.sharing.sharePdf).toHaveBeenCalledWith({
         title: 'Highlands tourer wiring plan',
         html: expect.stringContaining('<h1>Highlands tourer</h1>'),
+        pageFormat: { width: 595, height: 842, margin: 26 },
       }),
     );
   });
