@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
@@ -9,6 +9,7 @@ import { FLOOR_PLANS } from '@/engine/vanLayout/floorPlan';
 import { moveLayoutPoint } from '@/engine/vanLayout/layoutEdits';
 import { listLayoutPoints } from '@/engine/vanLayout/layoutPoints';
 import { BATTERY_POINT_ID } from '@/engine/vanLayout/layoutPosition';
+import { layout } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { usePlan } from '@/shared/hooks/usePlan';
 import { updateProject } from '@/stores/projectStore';
@@ -16,6 +17,7 @@ import { updateProject } from '@/stores/projectStore';
 import {
   arrangeMarkers,
   calculateCanvasGeometry,
+  type CanvasPoint,
   convertToPosition,
 } from '../utils/canvasGeometry';
 import { CableRoute } from './CableRoute';
@@ -23,13 +25,17 @@ import { PointMarker } from './PointMarker';
 import { PointPanel } from './PointPanel';
 import { VanOutline } from './VanOutline';
 
+/** A finger moves up to this far during a tap, which must select a marker without moving it. */
+const TOUCH_SLOP = 8;
+
 interface FloorPlanTabProps {
   project: Project;
   onShowLengths: () => void;
 }
 
 export function FloorPlanTab({ project, onShowLengths }: FloorPlanTabProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const [viewportHeight, setViewportHeight] = useState(height);
   const [selectedId, setSelectedId] = useState(BATTERY_POINT_ID);
   const [dragPosition, setDragPosition] = useState<LayoutPosition | null>(null);
 
@@ -41,10 +47,16 @@ export function FloorPlanTab({ project, onShowLengths }: FloorPlanTabProps): Rea
   const previewPoints = listLayoutPoints(previewProject, previewPlan.runs);
   const selectedPoint = previewPoints.find(({ id }) => id === selectedId) ?? previewPoints[0];
 
-  const geometry = calculateCanvasGeometry(FLOOR_PLANS[project.wheelbase], width);
+  const geometry = calculateCanvasGeometry(FLOOR_PLANS[project.wheelbase], width, viewportHeight);
   const points = listLayoutPoints(project, usePlan(project).runs);
   const markers = arrangeMarkers(geometry, points);
   const hiddenCount = points.length - markers.length;
+
+  // The panel's height varies with the selection, and the van must not resize back and forth.
+  function reduceViewportHeight({ nativeEvent }: LayoutChangeEvent): void {
+    const measuredHeight = nativeEvent.layout.height;
+    if (measuredHeight > 0) setViewportHeight(Math.min(viewportHeight, measuredHeight));
+  }
 
   function previewMove(pointId: string, position: LayoutPosition): void {
     setSelectedId(pointId);
@@ -53,12 +65,19 @@ export function FloorPlanTab({ project, onShowLengths }: FloorPlanTabProps): Rea
 
   function saveMove(pointId: string, position: LayoutPosition): void {
     updateProject(project.id, (current) => moveLayoutPoint(current, pointId, position));
+  }
+
+  function endDrag(pointId: string, start: CanvasPoint, end: CanvasPoint): void {
+    if (Math.hypot(end.x - start.x, end.y - start.y) > TOUCH_SLOP) {
+      saveMove(pointId, convertToPosition(geometry, end));
+    }
+    setSelectedId(pointId);
     setDragPosition(null);
   }
 
   return (
     <>
-      <ScrollView>
+      <ScrollView style={layout.fill} onLayout={reduceViewportHeight}>
         <View role="radiogroup" aria-label="Parts on the floor plan">
           <Svg aria-hidden width={width} height={geometry.canvasHeight}>
             <VanOutline geometry={geometry} />
@@ -90,7 +109,7 @@ export function FloorPlanTab({ project, onShowLengths }: FloorPlanTabProps): Rea
               onDrag={(dragCenter) =>
                 previewMove(point.id, convertToPosition(geometry, dragCenter))
               }
-              onDrop={(dropCenter) => saveMove(point.id, convertToPosition(geometry, dropCenter))}
+              onDrop={(dropCenter) => endDrag(point.id, center, dropCenter)}
             />
           ))}
         </View>

@@ -6,8 +6,8 @@ import type { Project } from '@/engine/project/project.schema';
 import { spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { CardSegment } from '@/shared/components/CardSegment';
+import { ListSectionHeader } from '@/shared/components/ListSectionHeader';
 import { Meter } from '@/shared/components/Meter';
-import { SectionLabel } from '@/shared/components/SectionLabel';
 import { usePlan } from '@/shared/hooks/usePlan';
 
 import { listRunErrors } from '../utils/listRunErrors';
@@ -40,11 +40,7 @@ export function LengthsTab({ project }: { project: Project }): ReactElement {
           <MeasuringGuide />
         </View>
       }
-      renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
-          <SectionLabel label={section.name} />
-        </View>
-      )}
+      renderSectionHeader={({ section }) => <ListSectionHeader label={section.name} />}
       renderItem={({ item, index, section }) => (
         <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
           <RunRow projectId={project.id} run={item} errors={listRunErrors(diagnostics, item.id)} />
@@ -56,6 +52,5 @@ export function LengthsTab({ project }: { project: Project }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen },
-  header: { gap: spacing.md, paddingTop: spacing.sm },
-  sectionHeader: { paddingVertical: spacing.sm },
+  header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -48,6 +48,7 @@ export function PointMarker({
   }, [center.x, center.y, isDragged, x, y]);
 
   const panGesture = Gesture.Pan()
+    .withTestId(`marker-${point.id}`)
     .minDistance(DRAG_THRESHOLD)
     .onChange(({ changeX, changeY }) => {
       x.set(x.get() + changeX);
@@ -84,7 +85,8 @@ export function PointMarker({
             variant="small"
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.2}
+            // Larger labels would overlap. The panel shows the selected name at the user's size.
+            allowFontScaling={false}
             style={styles.label}
           >
             {point.name.replace(PARENTHESISED_SUFFIX, '')}

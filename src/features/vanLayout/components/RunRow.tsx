@@ -45,6 +45,6 @@ export function RunRow({ projectId, run, errors }: RunRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  length: { alignItems: 'flex-end', gap: spacing.xxs },
+  length: { alignItems: 'center', gap: spacing.xxs },
   error: { paddingBottom: spacing.md },
 });

@@ -8,21 +8,25 @@ import type { CanvasGeometry } from '../utils/canvasGeometry';
 const WHEEL = { width: 16, height: 52, rx: 6 };
 const MIRROR = { width: 20, height: 8, rx: 4 };
 const WALL_THICKNESS = 9;
+/** The outline is drawn with a cab of this length, then scaled to the geometry's. */
+const CAB_LENGTH = 168;
 
 /** The van from above, front first. */
 export function VanOutline({ geometry }: { geometry: CanvasGeometry }): ReactElement {
-  const { left, top, width, length, cabLength } = geometry;
+  const { left, top, width } = geometry;
+  const scaleY = geometry.cabLength / CAB_LENGTH;
+  const length = geometry.length / scaleY;
   const seatWidth = width * 0.27;
   const floor = {
     x: WALL_THICKNESS,
-    y: cabLength,
+    y: CAB_LENGTH,
     width: width - 2 * WALL_THICKNESS,
-    height: length - cabLength - WALL_THICKNESS,
+    height: length - CAB_LENGTH - WALL_THICKNESS,
     rx: 8,
   };
 
   return (
-    <G transform={`translate(${left} ${top})`}>
+    <G transform={`translate(${left} ${top}) scale(1 ${scaleY})`}>
       <Defs>
         <Pattern id="floorGrid" width={16} height={16} patternUnits="userSpaceOnUse">
           <Circle cx={8} cy={8} r={1} fill={colors.borderStrong} />
@@ -39,7 +43,7 @@ export function VanOutline({ geometry }: { geometry: CanvasGeometry }): ReactEle
           />
           <Rect
             x={x - MIRROR.width / 2 + (x === 0 ? -2 : 2)}
-            y={cabLength - 56}
+            y={CAB_LENGTH - 56}
             {...MIRROR}
             fill={colors.textSecondary}
           />
@@ -52,7 +56,7 @@ export function VanOutline({ geometry }: { geometry: CanvasGeometry }): ReactEle
         strokeWidth={2}
       />
       <Path
-        transform={`translate(0 ${cabLength - 84})`}
+        transform={`translate(0 ${CAB_LENGTH - 84})`}
         d={`M16 0Q${width / 2} -24 ${width - 16} 0l-8 28Q${width / 2} 10 24 28Z`}
         fill={illustrationColors.navy}
       />
@@ -60,7 +64,7 @@ export function VanOutline({ geometry }: { geometry: CanvasGeometry }): ReactEle
         <Rect
           key={x}
           x={x}
-          y={cabLength - 47}
+          y={CAB_LENGTH - 47}
           width={seatWidth}
           height={38}
           rx={12}

@@ -3,10 +3,12 @@ import type { LayoutPosition } from '@/engine/project/project.schema';
 import type { FloorPlan } from '@/engine/vanLayout/floorPlan';
 import type { LayoutPoint } from '@/engine/vanLayout/layoutPoints';
 
-const POINTS_PER_METRE = 76;
+const MAX_POINTS_PER_METRE = 84;
+/** The markers' typical positions overlap on a shorter van. */
+const MIN_VAN_LENGTH = 300;
 const MAX_VAN_WIDTH = 204;
 const VAN_TOP = 10;
-const BOTTOM_MARGIN = 44;
+const BOTTOM_MARGIN = 40;
 export const MARKER_SLOT = { width: 72, height: 80 };
 
 export interface CanvasPoint {
@@ -24,15 +26,24 @@ export interface CanvasGeometry {
   canvasHeight: number;
 }
 
-export function calculateCanvasGeometry(floorPlan: FloorPlan, canvasWidth: number): CanvasGeometry {
+/** Fits the van into the viewport where it can, because a drag does not scroll. */
+export function calculateCanvasGeometry(
+  floorPlan: FloorPlan,
+  canvasWidth: number,
+  viewportHeight: number,
+): CanvasGeometry {
   const width = clamp(canvasWidth - 2 * MARKER_SLOT.width - 8, 0, MAX_VAN_WIDTH);
-  const length = floorPlan.lengthM * POINTS_PER_METRE;
+  const length = clamp(
+    viewportHeight - VAN_TOP - BOTTOM_MARGIN,
+    MIN_VAN_LENGTH,
+    floorPlan.lengthM * MAX_POINTS_PER_METRE,
+  );
   return {
     left: (canvasWidth - width) / 2,
     top: VAN_TOP,
     width,
     length,
-    cabLength: floorPlan.cabLengthM * POINTS_PER_METRE,
+    cabLength: (length * floorPlan.cabLengthM) / floorPlan.lengthM,
     canvasHeight: VAN_TOP + length + BOTTOM_MARGIN,
   };
 }
