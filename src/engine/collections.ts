@@ -3,8 +3,10 @@ export function sumBy<T>(values: readonly T[], getAmount: (value: T) => number):
 }
 
 function isLowerKey(key: readonly number[], otherKey: readonly number[]): boolean {
-  const index = key.findIndex((element, elementIndex) => element !== otherKey[elementIndex]);
-  return index >= 0 && (key[index] ?? 0) < (otherKey[index] ?? 0);
+  for (let index = 0; index < key.length; index += 1) {
+    if (key[index] !== otherKey[index]) return (key[index] ?? 0) < (otherKey[index] ?? 0);
+  }
+  return false;
 }
 
 /** Returns the first value with the lowest key. Keys are compared element by element. */

@@ -4,14 +4,11 @@ export const MINUTES_PER_HOUR = 60;
 
 /** Formats 1240.56 as "1,241". Avoids `Intl`, which crosses into Java per call on Android. */
 export function formatNumber(value: number, maxFractionDigits = 0): string {
-  if (Number.isInteger(value) && Math.abs(value) < 1000) {
-    return String(value);
-  }
-  const [integerPart = '', fractionPart] = String(Number(value.toFixed(maxFractionDigits))).split(
-    '.',
-  );
-  const grouped =
-    integerPart.length > 3 ? integerPart.replace(THOUSANDS_BOUNDARY, ',') : integerPart;
+  const scale = 10 ** maxFractionDigits;
+  const rounded = Math.round(value * scale) / scale;
+  if (Math.abs(rounded) < 1000) return String(rounded);
+  const [integerPart = '', fractionPart] = String(rounded).split('.');
+  const grouped = integerPart.replace(THOUSANDS_BOUNDARY, ',');
   return fractionPart ? `${grouped}.${fractionPart}` : grouped;
 }
 

@@ -1,5 +1,7 @@
-import { listItems, type ItemOf } from '../../catalogue/catalogue';
+import { listItems, type Catalogue, type ItemOf } from '../../catalogue/catalogue';
 import { findMinimum } from '../../collections';
+import { memoise } from '../../memoise';
+import type { SystemTier } from '../../project/project.schema';
 import type { RetainedParts } from '../retainedParts';
 import type { PanelLayout, SolarSystem } from '../selectedSystem.types';
 import { requireSelected, type SelectionContext } from '../selection';
@@ -46,19 +48,43 @@ function findClosestController(
   return requireSelected(controller, 'solarController');
 }
 
+/** In ascending price. */
+function listTierControllers(catalogue: Catalogue, tier: SystemTier): Controller[] {
+  return [...listItems(catalogue, 'solarController', tier)].sort(
+    (a, b) => a.unitPricePence - b.unitPricePence,
+  );
+}
+
+/** Lists each layout of the tier's panels with the first of `controllers` that suits it. */
+function listArrays(
+  catalogue: Catalogue,
+  tier: SystemTier,
+  controllers: readonly Controller[] = listTierControllers(catalogue, tier),
+): SolarSystem[] {
+  return listItems(catalogue, 'solarPanel', tier)
+    .flatMap((item) => listLayouts({ item, qty: null }))
+    .filter(canStartController)
+    .flatMap((layout) => {
+      const controller = findCompatibleController(layout, controllers);
+      return controller ? [{ ...layout, controller }] : [];
+    });
+}
+
+const getArraysByTier = memoise((catalogue: Catalogue): Record<SystemTier, SolarSystem[]> => ({
+  budget: listArrays(catalogue, 'budget'),
+  premium: listArrays(catalogue, 'premium'),
+  topspec: listArrays(catalogue, 'topspec'),
+}));
+
 function selectNewArray(
-  panels: readonly ItemOf<'solarPanel'>[],
-  controllers: readonly Controller[],
+  arrays: readonly SolarSystem[],
   requirement: SolarRequirement,
 ): SolarSystem | undefined {
   if (requirement.requiredW === 0) return undefined;
-  const candidates: SolarSystem[] = [];
-  for (const layout of panels.flatMap((item) => listLayouts({ item, qty: null }))) {
-    if (!fitsRoof(layout, requirement) || !canStartController(layout)) continue;
-    const controller = findCompatibleController(layout, controllers);
-    if (controller) candidates.push({ ...layout, controller });
-  }
-  return findMinimum(candidates, (solar) => getPreferenceKey(solar, requirement));
+  return findMinimum(
+    arrays.filter((solar) => fitsRoof(solar, requirement)),
+    (solar) => getPreferenceKey(solar, requirement),
+  );
 }
 
 /** Retained panels stay in the plan even when they exceed a limit: a diagnostic reports it. */
@@ -85,17 +111,17 @@ export function findSolarSystem(
   retained: RetainedSolarParts,
   requirement: SolarRequirement,
 ): SolarSystem | undefined {
-  const controllers =
-    retained.solarController.length > 0
-      ? retained.solarController.map(({ item }) => item)
-      : [...listItems(catalogue, 'solarController', project.systemTier)].sort(
-          (a, b) => a.unitPricePence - b.unitPricePence,
-        );
-  return retained.solarPanel.length > 0
-    ? selectRetainedArray(retained.solarPanel, controllers, requirement)
-    : selectNewArray(
-        listItems(catalogue, 'solarPanel', project.systemTier),
-        controllers,
-        requirement,
-      );
+  const tier = project.systemTier;
+  const retainedControllers = retained.solarController.map(({ item }) => item);
+  const hasRetainedController = retainedControllers.length > 0;
+  if (retained.solarPanel.length > 0) {
+    const controllers = hasRetainedController
+      ? retainedControllers
+      : listTierControllers(catalogue, tier);
+    return selectRetainedArray(retained.solarPanel, controllers, requirement);
+  }
+  const arrays = hasRetainedController
+    ? listArrays(catalogue, tier, retainedControllers)
+    : getArraysByTier(catalogue)[tier];
+  return selectNewArray(arrays, requirement);
 }
