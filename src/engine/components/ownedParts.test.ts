@@ -88,6 +88,14 @@ describe("another brand's battery", () => {
 
     expect(listCodes(plan, 'error')).toEqual(['mainsChargerTooLarge']);
   });
+
+  it('is replaced through the fix when every mains charger exceeds its charge limit', () => {
+    const project = buildProject({
+      partChoices: { battery: buildCustomBattery({ maxChargeA: 10 }) },
+    });
+
+    expect(listCodes(buildPlan(applyFix(project, 'mainsChargerTooLarge')), 'error')).toEqual([]);
+  });
 });
 
 describe("another brand's inverter", () => {

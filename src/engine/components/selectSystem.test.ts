@@ -169,6 +169,16 @@ describe.each([
     });
   });
 
+  it('has a fix for every solar error', () => {
+    assertProperty(arbitrary, (_, { diagnostics }) => {
+      expect(
+        diagnostics.filter(
+          ({ severity, role, fix }) => severity === 'error' && role?.startsWith('solar') && !fix,
+        ),
+      ).toEqual([]);
+    });
+  });
+
   it('has no missing or non-finite value in its text', () => {
     assertProperty(arbitrary, (_, { components, diagnostics }) => {
       const texts = [

@@ -17,6 +17,11 @@ export interface Replacement {
 
 type ReplacementContext = Pick<SelectionContext, 'project' | 'catalogue'>;
 
+export const RECOMMENDED_BATTERY_FIX: Fix = {
+  label: 'Use the recommended battery',
+  changes: [{ kind: 'partChoices', partChoices: { battery: null } }],
+};
+
 function createChoice(
   { project, catalogue }: ReplacementContext,
   { role, item, qty = 1, isRecommended }: Replacement,

@@ -35,7 +35,7 @@ export function findRequiredDrivingMinutes(plan: Plan, conditions: TripCondition
 }
 
 /** Formats 95 as "1 hour 35 minutes". */
-export function formatDrivingTime(totalMinutes: number): string {
+function formatDrivingTime(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
   return [hours > 0 && formatCount(hours, 'hour'), minutes > 0 && formatCount(minutes, 'minute')]

@@ -9,7 +9,7 @@ import { calculateDailyUse } from './dailyUse';
 
 export const RESERVE_FRACTION = removeFloatError(1 - USABLE_CAPACITY_FRACTION);
 
-export interface TripSimulation {
+interface TripSimulation {
   /** Fractions of capacity: the full battery at midnight, then the end of each hour. */
   stateOfCharge: number[];
   /** Null when the battery stays above the reserve throughout. */

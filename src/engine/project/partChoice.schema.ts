@@ -28,7 +28,7 @@ export const customBatterySchema = customPartSchema.extend({
   terminalStud: z.enum(['M6', 'M8', 'M10']).default('M8'),
 });
 
-export const customPanelSchema = customPartSchema.extend({
+const customPanelSchema = customPartSchema.extend({
   qty: panelQtySchema,
   ratedPowerW: createRangeSchema(LIMITS.panelPowerW),
   openCircuitVoltageV: createRangeSchema(LIMITS.panelVoltageV),

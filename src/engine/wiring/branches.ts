@@ -1,6 +1,6 @@
 import type { CableRequirement } from '@/lib/generated/api';
 
-import { createDcLoad } from './cableSize';
+import { calculateDropAreaMm2, createDcLoad } from './cableSize';
 import { describeRoute } from './cableText';
 import type { Draft } from './draft';
 import { createFeed, type Feed } from './feeds';
@@ -37,12 +37,13 @@ export function createBranch(draft: Draft, description: BranchDescription): Bran
   const { id, name } = node;
   const runName = describeRoute({ fromName: sourceName, toName: name });
   const run = addRun(draft, { id, name: runName, circuitId, span, remotePoint });
+  const load = createDcLoad(fuseRequirement.currentA, derating);
+  const cableAreaMm2 = calculateDropAreaMm2(load, run.lengthM);
   const families = draft.usesDistributor ? MEGA_FIRST : MIDI_FIRST;
-  const requiredFuse = selectBranchFuse(draft.catalogue, fuseRequirement, families);
+  const requiredFuse = selectBranchFuse(draft.catalogue, fuseRequirement, families, cableAreaMm2);
   const fuse = description.keepsOrderedFuse
     ? preferOrderedFuse(draft, id, requiredFuse, ['blade', ...families])
     : requiredFuse;
-  const load = createDcLoad(fuseRequirement.currentA, derating);
   const feed = createFeed(
     draft,
     { id, name, run, load, fuse },

@@ -76,6 +76,11 @@ export function calculateDropPct(conductors: Conductors, load: CableLoad, length
   return removeFloatError((100 * resistanceOhm * load.dropCurrentA) / load.voltageV);
 }
 
+/** The least cross-section that keeps the drop within its limit. */
+export function calculateDropAreaMm2(load: CableLoad, lengthM: number): number {
+  return calculateDropPct(UNIT_CONDUCTOR, load, lengthM) / MAX_DROP_PCT;
+}
+
 export function createSize(
   { gaugeMm2, conductorCount }: Conductors,
   gaugeLimit: GaugeLimit,
@@ -123,7 +128,7 @@ export function selectCableSize(requirement: SizeRequirement): CableSize {
   const makerCable = makerCables?.find((row) => lengthM <= row.maxLengthM) ?? makerCables?.at(-1);
   const makerAreaMm2 = makerCable ? makerCable.crossSectionMm2 * makerCable.conductorCount : 0;
   const pairCandidates = makerCable?.conductorCount === 2 ? PAIRS : SINGLES_THEN_PAIRS;
-  const dropAreaMm2 = calculateDropPct(UNIT_CONDUCTOR, load, lengthM) / MAX_DROP_PCT;
+  const dropAreaMm2 = calculateDropAreaMm2(load, lengthM);
 
   // The limit that sets the gauge is the one that rejects the last smaller candidate.
   let gaugeLimit: GaugeLimit = 'minimumSize';

@@ -8,7 +8,8 @@ import {
 } from './cableSize';
 import { FUSE_FAMILY_NAMES } from './cableText';
 import { addNode, type Draft } from './draft';
-import { addFuseComponent, addHolderComponent, getFuseConnector } from './fuses';
+import { getFuseConnector } from './fuseConnector';
+import { addFuseComponent, addHolderComponent } from './fuses';
 import type { FuseSelection } from './fuseSelection';
 import { applyOrderedSize } from './orderedKit';
 import {
@@ -56,7 +57,7 @@ export function createFeed(
   constraints: FeedConstraints,
 ): Feed {
   const { lengthM = run.lengthM, spansTwoRuns, makerCables, allowsPair } = constraints;
-  const connectors = constraints.connectors.concat(fuse ? getFuseConnector(fuse) : []);
+  const connectors = constraints.connectors.concat(fuse ? getFuseConnector(fuse.item) : []);
   const maxGaugeMm2 = findMaxGaugeMm2(connectors);
   if (fuse) addFuseComponent(draft, fuse, name);
   const requiredSize = fuse

@@ -1,6 +1,8 @@
 import { listItems, type Catalogue, type ItemOf } from '../catalogue/catalogue';
+import { memoise } from '../memoise';
 import { removeFloatError } from '../rounding';
-import { FUSE_MARGIN, MAX_BLADE_FUSE_A, STANDARD_FUSE_RATINGS_A } from './standards';
+import { getFuseConnector } from './fuseConnector';
+import { CABLE_SIZES, FUSE_MARGIN, MAX_BLADE_FUSE_A, STANDARD_FUSE_RATINGS_A } from './standards';
 import type { FuseFamily } from './wiring.types';
 
 export interface FuseRequirement {
@@ -24,9 +26,9 @@ export const MIDI_FIRST: readonly FuseFamily[] = ['midi', 'mega', 'classT'];
 /** A Lynx Distributor holds MEGA fuses. */
 export const MEGA_FIRST: readonly FuseFamily[] = ['mega', 'midi', 'classT'];
 
-type FuseIndex = ReadonlyMap<FuseFamily, readonly ItemOf<'fuse'>[]>;
+const DESCENDING_GAUGES_MM2 = CABLE_SIZES.map(({ gaugeMm2 }) => gaugeMm2).reverse();
 
-const fuseIndexes = new WeakMap<Catalogue, FuseIndex>();
+type FuseIndex = ReadonlyMap<FuseFamily, readonly ItemOf<'fuse'>[]>;
 
 function indexFuses(catalogue: Catalogue): FuseIndex {
   const index = new Map<FuseFamily, ItemOf<'fuse'>[]>();
@@ -37,13 +39,14 @@ function indexFuses(catalogue: Catalogue): FuseIndex {
     const { fuseFamily } = fuse.specifications;
     index.set(fuseFamily, [...(index.get(fuseFamily) ?? []), fuse]);
   }
-  fuseIndexes.set(catalogue, index);
   return index;
 }
 
+const getFuseIndex = memoise(indexFuses);
+
 /** In ascending rating. */
 function listFuses(catalogue: Catalogue, family: FuseFamily): readonly ItemOf<'fuse'>[] {
-  return (fuseIndexes.get(catalogue) ?? indexFuses(catalogue)).get(family) ?? [];
+  return getFuseIndex(catalogue).get(family) ?? [];
 }
 
 export function calculateMinFuseA({ currentA, minRatingA }: FuseRequirement): number {
@@ -70,13 +73,15 @@ export function selectFuse(
   const { currentA, maxRatingA = Infinity, minInterruptA = 0 } = requirement;
   const standardRatingA = findStandardRatingA(requirement);
   for (const family of families) {
-    const fuses = listFuses(catalogue, family);
-    const item = (isEligible ? fuses.filter(isEligible) : fuses).find(
-      ({ specifications }) =>
+    const item = listFuses(catalogue, family).find((fuse) => {
+      const { specifications } = fuse;
+      return (
         specifications.ratedCurrentA >= standardRatingA &&
         (specifications.maxContinuousLoadAt20CA ?? Infinity) >= currentA &&
-        specifications.interruptRatingA >= minInterruptA,
-    );
+        specifications.interruptRatingA >= minInterruptA &&
+        (isEligible?.(fuse) ?? true)
+      );
+    });
     if (item && item.specifications.ratedCurrentA <= maxRatingA) {
       return { item, family, ratingA: item.specifications.ratedCurrentA, requirement };
     }
@@ -84,17 +89,24 @@ export function selectFuse(
   return null;
 }
 
-/** Selects a blade fuse where one is large enough, otherwise one of `boltedFamilies`. */
+/**
+ * Selects a blade fuse where one is large enough, otherwise one of `boltedFamilies` whose holder
+ * takes a cable of `cableAreaMm2`, or comes closest to it.
+ */
 export function selectBranchFuse(
   catalogue: Catalogue,
   requirement: FuseRequirement,
   boltedFamilies: readonly FuseFamily[],
+  cableAreaMm2 = 0,
 ): FuseSelection | null {
-  return selectFuse(
-    catalogue,
-    requirement,
-    isBladeCircuit(requirement) ? ['blade'] : boltedFamilies,
-  );
+  if (isBladeCircuit(requirement)) return selectFuse(catalogue, requirement, ['blade']);
+  for (const gaugeMm2 of DESCENDING_GAUGES_MM2) {
+    const takesCable = (item: ItemOf<'fuse'>): boolean =>
+      getFuseConnector(item).maxGaugeMm2 >= Math.min(cableAreaMm2, gaugeMm2);
+    const fuse = selectFuse(catalogue, requirement, boltedFamilies, takesCable);
+    if (fuse) return fuse;
+  }
+  return null;
 }
 
 export function findLargestFuseA(feeds: readonly { fuse: FuseSelection | null }[]): number {

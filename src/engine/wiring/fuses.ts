@@ -5,7 +5,6 @@ import { formatInlineName, FUSE_FAMILY_NAMES } from './cableText';
 import type { Draft } from './draft';
 import { calculateMinFuseA, type FuseSelection } from './fuseSelection';
 import { addComponent, selectCheapest } from './parts';
-import { createStud, type Connector } from './ports';
 import { FUSE_MARGIN } from './standards';
 import type { FuseFamily } from './wiring.types';
 
@@ -19,19 +18,6 @@ const FUSE_REASONS: Record<FuseFamily, string> = {
   classT:
     'Can stop the very large short-circuit current of lithium batteries, which an ordinary fuse cannot.',
 };
-
-/** A MIDI holder has no room for a larger lug, whatever its stud. */
-const MAX_MIDI_GAUGE_MM2 = 50;
-/** A blade fuse has no stud of its own, so its limit is a fuse box's screw. */
-const FUSE_BOX_SCREW = 'M4';
-
-/** Returns the connector that limits the cable at the holder of `fuse`. */
-export function getFuseConnector({ item, family }: FuseSelection): Connector {
-  const stud = createStud(item.specifications.terminalStud ?? FUSE_BOX_SCREW);
-  return family === 'midi'
-    ? { ...stud, maxGaugeMm2: Math.min(stud.maxGaugeMm2, MAX_MIDI_GAUGE_MM2) }
-    : stud;
-}
 
 function explainFuse({ item, requirement }: FuseSelection): CalculationStep[] {
   const { currentA, minRatingA, minInterruptA } = requirement;

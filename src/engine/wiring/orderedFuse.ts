@@ -47,7 +47,8 @@ export function preferOrderedFuse(
   return (
     findPaidFuse(({ sku, packQuantity }) => packQuantity === 1 || !componentsBySku.has(sku)) ??
     // The rest of another circuit's pack is used only where it changes no cable.
-    findPaidFuse((item) => item === fuse.item || kitAmpacityA !== null) ??
+    findPaidFuse((item) => item === fuse.item) ??
+    findPaidFuse(() => kitAmpacityA !== null) ??
     fuse
   );
 }

@@ -1,6 +1,6 @@
 import { editAppliance } from '../appliances/applianceEdits';
 import { planSystem } from '../planSystem';
-import { buildAppliance, buildProject } from '../testing/buildProject';
+import { buildAppliance, buildProject, buildStandardAppliance } from '../testing/buildProject';
 import { listQuizPresets } from '../testing/quizPresets';
 import { buildCatalogue, buildChoice, buildPlan, payForCart, SKUS } from '../testing/planHelpers';
 import { getById, orderKit } from './testing/wiringFixtures';
@@ -120,6 +120,16 @@ describe('paid supporting parts', () => {
     expect(listParts(buildPlan({ ...project, systemTier: newTier }))).toBe(
       listParts(buildPlan(project)),
     );
+  });
+
+  it('keep a fuse box’s fuse that shares its pack with another circuit', () => {
+    const appliances = [
+      buildStandardAppliance('laptopMains'),
+      buildAppliance({ watts: 290, qty: 2, hoursPerDay: 0.1 }),
+    ];
+    const project = buildProject({ alternatorA: 120, appliances });
+
+    expect(listParts(buildPlan(orderKit(payForCart(project))))).toBe(listParts(buildPlan(project)));
   });
 
   it('need no addition after an appliance is switched off', () => {

@@ -1,5 +1,6 @@
 import { buildAppliance } from '../testing/buildProject';
 import { buildChoice, buildPlan, findDiagnostic, SKUS } from '../testing/planHelpers';
+import { getById } from './testing/wiringFixtures';
 
 function findRemedy(overrides) {
   return findDiagnostic(buildPlan(overrides), 'noValidGauge')?.remedy;
@@ -16,9 +17,32 @@ describe('a run that needs a thicker cable than its terminals take', () => {
     expect(remedy).toBe('Shorten this run to 8.9 m or less.');
   });
 
-  it('is limited to 35 mm² on an M5 fuse holder', () => {
-    expect(findRemedy({ measuredLengthsM: { starter: 7.9 } })).toBe(
-      'Shorten this run to 7.8 m or less. A smaller DC-DC charger allows a longer run.',
+  it('moves to a fuse family with a larger holder', () => {
+    const { cables, fuses } = buildPlan({
+      systemTier: 'budget',
+      appliances: [buildAppliance({ watts: 1280 })],
+    });
+
+    expect(getById(fuses, 'fuse:appliance:custom-1').family).toBe('mega');
+    expect(getById(cables, 'appliance:custom-1:positive')).toMatchObject({
+      gaugeMm2: 50,
+      fuseA: 125,
+    });
+  });
+
+  it('reaches a battery in the far corner of a long van through an M6 fuse holder', () => {
+    const { cables } = buildPlan({ wheelbase: 'long', measuredLengthsM: { starter: 11 } });
+
+    expect(getById(cables, 'starter:positive')).toMatchObject({
+      gaugeMm2: 50,
+      fuseA: 70,
+      fromTermination: { stud: 'M6' },
+    });
+  });
+
+  it('is limited to 50 mm² where only a MIDI fuse is within the maker’s range', () => {
+    expect(findRemedy({ measuredLengthsM: { starter: 11.2 } })).toBe(
+      'Shorten this run to 11.1 m or less.',
     );
   });
 

@@ -24,10 +24,7 @@ export function diagnoseRedRuns(cables: readonly Cable[], runs: readonly Run[]):
     code: 'noValidGauge',
     severity: 'error',
     message: `No cable fits “${run.name}”. ${fault.cause}`,
-    remedy:
-      run.circuitId === 'alternator'
-        ? `${fault.remedy} A smaller DC-DC charger allows a longer run.`
-        : fault.remedy,
+    remedy: fault.remedy,
     runId: run.id,
   }));
 }

@@ -15,7 +15,7 @@ import {
   type Selection,
   type SelectionContext,
 } from '../selection';
-import { createUpgradeFix } from '../upgradeFix';
+import { createUpgradeFix, RECOMMENDED_BATTERY_FIX } from '../upgradeFix';
 
 type MainsCharger = ItemOf<'mainsCharger'>;
 
@@ -64,13 +64,13 @@ function checkCharger(
   { charger, recommended, bank, hasInverterCharger }: MainsChargerSizing,
 ): Diagnostic[] {
   const role = 'mainsCharger';
-  const fix =
-    getChargeA(recommended) <= bank.maxChargeA
-      ? createUpgradeFix(context, { role, item: recommended, isRecommended: true })
-      : undefined;
+  const hasSuitableCharger = getChargeA(recommended) <= bank.maxChargeA;
+  const fix = hasSuitableCharger
+    ? createUpgradeFix(context, { role, item: recommended, isRecommended: true })
+    : RECOMMENDED_BATTERY_FIX;
   if (getChargeA(charger) > bank.maxChargeA) {
     const message = `Your mains charger gives ${getChargeA(charger)} A, and the battery accepts only ${formatAmount(bank.maxChargeA, 'A', 1)}.`;
-    const remedy = `Fit ${fix ? 'a smaller mains charger, or ' : ''}a battery that accepts more current.`;
+    const remedy = `Fit ${hasSuitableCharger ? 'a smaller mains charger, or ' : ''}a battery that accepts more current.`;
     return [{ code: 'mainsChargerTooLarge', severity: 'error', role, message, remedy, fix }];
   }
   if (!hasInverterCharger && getChargeA(charger) < getChargeA(recommended)) {

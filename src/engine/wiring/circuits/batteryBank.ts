@@ -1,3 +1,4 @@
+import { RECOMMENDED_BATTERY_FIX } from '../../components/upgradeFix';
 import { formatNumber } from '../../format';
 import { addBusbars } from '../busbars/busbars';
 import { createDcLoad } from '../cableSize';
@@ -34,10 +35,7 @@ export function selectBatteryFuse(
       severity: 'error',
       message: `A short circuit on a ${formatNumber(capacityAh)} Ah battery can reach ${formatNumber(minInterruptA)} A, and the strongest fuse stops ${formatNumber(interruptRatingA)} A.`,
       remedy: `Use batteries of up to ${formatNumber(interruptRatingA / FAULT_CURRENT_A_PER_AH)} Ah each.`,
-      fix: {
-        label: 'Use the recommended battery',
-        changes: [{ kind: 'partChoices', partChoices: { battery: null } }],
-      },
+      fix: RECOMMENDED_BATTERY_FIX,
       role: 'battery',
     });
   }

@@ -1,5 +1,5 @@
 import type { Busbars } from '../busbars/busbars.types';
-import { createDcLoad } from '../cableSize';
+import { calculateDropAreaMm2, createDcLoad } from '../cableSize';
 import { addNode, type Draft } from '../draft';
 import { addFusedPositive, addNegative, createFeed, type Feed } from '../feeds';
 import { MIDI_FIRST, selectBranchFuse } from '../fuseSelection';
@@ -27,8 +27,9 @@ export function createStarterFeed(draft: Draft): Feed {
     minRatingA: designFuseA,
     maxRatingA: manualFuseMaxA,
   };
-  const fuse = selectBranchFuse(draft.catalogue, requirement, MIDI_FIRST);
   const load = createDcLoad(maxInputCurrentA, DERATING.engineBay);
+  const cableAreaMm2 = calculateDropAreaMm2(load, run.lengthM);
+  const fuse = selectBranchFuse(draft.catalogue, requirement, MIDI_FIRST, cableAreaMm2);
   return createFeed(
     draft,
     { id: 'starter', name: 'Starter battery', run, load, fuse },
