@@ -54,6 +54,8 @@ function describeConnection(index: PlanIndex, end: CableEnd, sharesFuseStud: boo
     case 'buttSplice':
       return `Crimp ${termination} to the lead for ${target}, and tug it to check.`;
     default:
+      if (end.terminal.polarity === 'mains')
+        return `Fit the three ferrules to ${target}. ${MANUAL_TORQUE_INSTRUCTION}`;
       if (end.nodeId === 'chassis')
         return `Sand a spot on the chassis to bright metal, bolt ${termination} to it, and paint over the joint.`;
       return `Fit ${termination} to ${target}. ${sharesFuseStud ? 'Leave the fuse out and the nut finger-tight.' : describeTightening(index, end)}`;

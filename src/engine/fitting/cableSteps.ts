@@ -31,7 +31,7 @@ const PHASE_WARNINGS: Partial<Record<PhaseId, string>> = {
   batteries:
     'A battery is always live. Cover the terminal that you are not working on, and use insulated tools.',
   solar: 'Keep the panels covered and the solar isolator off.',
-  mains: 'Keep the hookup lead unplugged and the inverter’s fuse out.',
+  mains: 'Keep the hookup lead unplugged and every fuse out.',
 };
 
 function getPhaseId(index: PlanIndex, cable: Cable): PhaseId {
@@ -90,7 +90,7 @@ export function createCableStep(index: PlanIndex, cable: Cable): FittingStep {
     label: cable.label,
     title: describeRoute(cable),
     summary: summariseCable(cable),
-    instructions: [...listConnections(index, cable), ...listCableNotes(cable)],
+    instructions: [...listConnections(index, cable), ...listCableNotes(index, cable)],
     warning: findCableWarning(index, cable) ?? PHASE_WARNINGS[phaseId] ?? null,
     needsElectrician: phaseId === 'mains',
     cableIds: [cable.id],

@@ -1,5 +1,6 @@
 import type { SelectedSystem } from '../components/selectedSystem.types';
 import type { Plan } from '../plan.types';
+import type { Cable } from '../wiring/wiring.types';
 import { listCableFacts } from './cableSteps';
 import { createStep } from './createStep';
 import type { FittingStep } from './fitting.types';
@@ -48,7 +49,7 @@ function createInspectionStep({ system, cables }: Plan): FittingStep {
   });
 }
 
-function createBmsStep(): FittingStep {
+function createBmsStep({ id, label }: Cable): FittingStep {
   return createStep({
     id: 'test:bms',
     phaseId: 'commissioning',
@@ -56,10 +57,11 @@ function createBmsStep(): FittingStep {
     title: 'Test that the BMS stops every charger',
     summary: 'One charger at a time',
     instructions: [
-      'While a charger is charging, unplug one of the battery leads from the BMS.',
+      `Switch every appliance off. While a charger is charging, unplug the thin signal lead ${label} from the BMS. Never undo a red or black cable.`,
       'The charger must stop. If it does not, check its data or allow-to-charge lead and its settings.',
       'Plug the lead back in, and repeat with each of the other chargers.',
     ],
+    diagramCableId: id,
   });
 }
 
@@ -81,10 +83,11 @@ function createFinalStep({ cables }: Plan): FittingStep {
 }
 
 export function listCommissioningSteps(plan: Plan): FittingStep[] {
+  const bmsLead = plan.cables.find(({ id }) => id === 'data:battery1');
   return [
     createAlternatorStep(plan.system),
     createInspectionStep(plan),
-    ...(plan.system.bms ? [createBmsStep()] : []),
+    ...(bmsLead ? [createBmsStep(bmsLead)] : []),
     createFinalStep(plan),
   ];
 }

@@ -141,6 +141,12 @@ describe('a cable step', () => {
     },
   );
 
+  it.each(['dieselHeater', 'gasAlarm'])('forbids a switch in the supply of %s', (applianceId) => {
+    expect(
+      getText(buildSteps({ climate: 'winter' }), `cable:appliance:${applianceId}:positive`),
+    ).toContain('Fit no switch');
+  });
+
   it('warns against fitting a red run', () => {
     const steps = buildSteps({
       appliances: [buildAppliance({ watts: 1500 })],
@@ -197,6 +203,24 @@ describe('the first power-up', () => {
     ['no inverter', {}, false],
   ])('with %s uses a pre-charge resistor only where needed', (_, overrides, usesResistor) => {
     expect(getText(buildSteps(overrides), 'powerUp').includes('resistor')).toBe(usesResistor);
+  });
+});
+
+describe('the distribution’s mounting step', () => {
+  it('names the studs that link two bars', () => {
+    expect(getText(buildSteps({ systemTier: 'budget' }), 'mount:distribution')).toContain(
+      'The negative busbar is 2 bars in a row: link stud 6 to stud 7.',
+    );
+  });
+});
+
+describe('the BMS test', () => {
+  it('names the signal lead to unplug', () => {
+    const steps = buildSteps({ systemTier: 'topspec' });
+
+    expect(getText(steps, 'test:bms')).toContain(
+      `signal lead ${getById(steps, 'cable:data:battery1').label} `,
+    );
   });
 });
 

@@ -5,6 +5,7 @@ import type { Plan } from '../plan.types';
 import { formatDefiniteName } from '../wiring/cableText';
 import { UNFUSED_LEAD_LENGTH_M } from '../wiring/standards';
 import type { NodeKind, WiringNode } from '../wiring/wiring.types';
+import { listBusbarNotes } from './busbarNotes';
 import { createStep } from './createStep';
 import type { FittingStep } from './fitting.types';
 
@@ -39,23 +40,6 @@ function createBatteryStep({ bank: { item, count } }: SelectedSystem): FittingSt
     ],
     facts: [item.sku, count],
   });
-}
-
-function listBusbarNotes({ components }: Plan): string[] {
-  const items = components
-    .filter(({ role }) => role === 'busbar' || role === 'distributor')
-    .map(({ item }) => item);
-  const lynxUnits = items.filter((item) => item.category === 'distributor');
-  return [
-    lynxUnits.length > 0 &&
-      'Each Lynx unit holds a positive and a negative bar. Where the diagram shows several as one busbar, bolt them end to end. Positions count from the left, across all of them.',
-    lynxUnits.some(({ specifications }) => specifications.fuseFamily) &&
-      'In a Lynx Distributor, a lead to a separate holder goes on the bolt that is on the positive bar itself, and that position takes no fuse.',
-    items.some(({ category }) => category === 'busbar') &&
-      'Busbar studs count from the left, along the whole busbar.',
-    items.some(({ category }) => category === 'accessory') &&
-      'Where a busbar has several bars, link the last stud of each to the first stud of the next. The diagram shows how many each pole has.',
-  ].filter((note) => typeof note === 'string');
 }
 
 function createDistributionStep(plan: Plan): FittingStep {

@@ -57,7 +57,7 @@ export function listPowerUpSteps(
       summary: 'One at a time',
       instructions: [
         'Switch each appliance on by itself, and check that it works.',
-        'The battery monitor must show a negative current while it runs. If not, check which way round the shunt is, and that nothing bypasses it.',
+        `The battery monitor must show a negative current while it runs. If not, check which way round the ${system.monitoring.shunt ? 'shunt' : 'BMS'} is, and that no cable bypasses it.`,
       ],
       warning: 'If a fuse blows, find the fault. Never fit a larger fuse.',
     }),
