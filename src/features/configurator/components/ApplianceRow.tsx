@@ -46,7 +46,7 @@ export function ApplianceRow({ projectId, applianceId }: ApplianceRowProps): Rea
       </View>
       {deferredAppliance.enabled && (
         <ApplianceUsage
-          appliance={appliance}
+          appliance={deferredAppliance}
           onChangeHours={(hoursPerDay) => saveChanges({ hoursPerDay })}
         />
       )}
