@@ -1,18 +1,12 @@
 import { formatLength } from '../format';
-import { describeRoute, describeTermination, formatGauge } from '../wiring/cableText';
+import { COLOUR_NAMES, describeRoute, describeTermination, formatGauge } from '../wiring/cableText';
 import { hasWrongEnds, isThinner } from '../wiring/orderedKit';
-import type { Cable, CableColour, CircuitId } from '../wiring/wiring.types';
+import type { Cable, CircuitId } from '../wiring/wiring.types';
 import { listConnections } from './cableEnds';
 import { listCableNotes } from './cableNotes';
 import { createStep } from './createStep';
 import type { FittingStep, PhaseId } from './fitting.types';
 import { findSourceNode, type PlanIndex } from './planIndex';
-
-const COLOUR_NAMES: Record<CableColour, string> = {
-  red: 'Red',
-  black: 'Black',
-  greenYellow: 'Green/yellow',
-};
 
 const PHASES_BY_CIRCUIT: Record<CircuitId, PhaseId> = {
   battery: 'distribution',

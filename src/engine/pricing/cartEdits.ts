@@ -38,7 +38,11 @@ export function setCartQuantity(project: Project, cart: Cart, sku: string, qty: 
   if (qty !== Math.max(0, plannedQty - orderedQty)) {
     // The override keeps its index, so that an added line does not move while it is edited.
     const index = project.cartOverrides.findIndex((override) => override.sku === sku);
-    const override = { sku, qty: orderedQty + qty, added: plannedQty === 0, plannedQty };
+    const totalQty = orderedQty + qty;
+    const override =
+      plannedQty === 0
+        ? { sku, qty: totalQty, added: true }
+        : { sku, qty: totalQty, added: false, plannedQty };
     overrides.splice(index < 0 ? overrides.length : index, 0, override);
   }
   return replaceOverrides(project, cart, overrides);

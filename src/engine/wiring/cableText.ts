@@ -1,6 +1,6 @@
 import { formatLength, formatNumber } from '../format';
 import { MAX_DROP_PCT } from './standards';
-import type { Cable, FuseFamily, GaugeLimit, Termination } from './wiring.types';
+import type { Cable, CableColour, FuseFamily, GaugeLimit, Termination } from './wiring.types';
 
 export const FUSE_FAMILY_NAMES: Record<FuseFamily, string> = {
   blade: 'blade',
@@ -8,6 +8,12 @@ export const FUSE_FAMILY_NAMES: Record<FuseFamily, string> = {
   mega: 'MEGA',
   mrbf: 'MRBF',
   classT: 'Class T',
+};
+
+export const COLOUR_NAMES: Record<CableColour, string> = {
+  red: 'Red',
+  black: 'Black',
+  greenYellow: 'Green/yellow',
 };
 
 const TERMINATION_NAMES: Record<Termination['kind'], string> = {

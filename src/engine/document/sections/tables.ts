@@ -11,16 +11,11 @@ import {
   groupCablesByCircuit,
   isLengthEstimated,
 } from '../../schematic/cableTable';
-import { formatGauge, FUSE_FAMILY_NAMES } from '../../wiring/cableText';
-import type { Cable, CableColour, Fuse, Terminal, Termination } from '../../wiring/wiring.types';
+import { COLOUR_NAMES, formatGauge, FUSE_FAMILY_NAMES } from '../../wiring/cableText';
+import type { Cable, Fuse, Terminal, Termination } from '../../wiring/wiring.types';
 import { type Html, html } from '../html';
 import { renderCableTag, renderFuseTag, renderTable } from './fragments';
 
-const COLOUR_NAMES: Record<CableColour, string> = {
-  red: 'Red',
-  black: 'Black',
-  greenYellow: 'Green/yellow',
-};
 const CABLE_COLUMNS = ['Cable', 'From', 'To', 'Length', 'Gauge', 'Fuse', 'Drop'];
 
 function renderCableEnd(name: string, terminal: Terminal, termination: Termination): Html {
