@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/lib/theme';
 
+import { useChangeAnnouncement } from '../hooks/useChangeAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -53,6 +54,8 @@ export function Stepper({
   canIncrease = true,
   removeLabel,
 }: StepperProps): ReactElement {
+  useChangeAnnouncement(`${label}, ${valueText}`);
+
   return (
     <View style={styles.stepper}>
       <View style={styles.track} />
@@ -63,7 +66,7 @@ export function Stepper({
         onPress={onDecrease}
       />
       <View style={styles.value}>
-        <AppText aria-live="polite" variant="captionStrong" align="center" tabular>
+        <AppText variant="captionStrong" align="center" tabular>
           {valueText}
         </AppText>
       </View>

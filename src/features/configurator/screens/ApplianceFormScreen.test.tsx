@@ -6,8 +6,6 @@ import { buildAppliance, buildKettle, buildStandardAppliance } from '@/engine/te
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { renderProjectScreen } from '@/testing/renderProjectScreen';
 
-jest.useFakeTimers();
-
 function renderNewForm() {
   return renderProjectScreen('ApplianceForm', { appliances: [] });
 }

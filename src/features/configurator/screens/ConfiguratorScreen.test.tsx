@@ -6,8 +6,6 @@ import { buildProjectCart } from '@/engine/testing/planHelpers';
 import { pressButton, pressControl } from '@/testing/interactions';
 import { renderProjectScreen } from '@/testing/renderProjectScreen';
 
-jest.useFakeTimers();
-
 function renderConfigurator() {
   return renderProjectScreen('Configurator', {
     appliances: [buildAppliance({ name: 'Projector', watts: 100, hoursPerDay: 10 })],
