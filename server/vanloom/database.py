@@ -6,7 +6,17 @@ from datetime import UTC, datetime
 from typing import Any, ClassVar
 
 from pydantic_core import from_json, to_json
-from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, exc, make_url
+from sqlalchemy import (
+    URL,
+    Connection,
+    DateTime,
+    Engine,
+    MetaData,
+    Text,
+    create_engine,
+    exc,
+    make_url,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
@@ -66,6 +76,13 @@ def create_database_engine(database_url: str | URL, pool_size: int = 1) -> Engin
 
 def create_session_factory(engine: Engine) -> Database:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+@contextmanager
+def open_autocommit_connection(database: Database) -> Iterator[Connection]:
+    """One statement is atomic by itself, so BEGIN and COMMIT would only add round trips."""
+    with database() as session:
+        yield session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 
 @contextmanager

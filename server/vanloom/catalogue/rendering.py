@@ -12,7 +12,7 @@ from sqlalchemy import select
 from vanloom.catalogue.models import CatalogueRevision
 from vanloom.catalogue.queries import load_items
 from vanloom.catalogue.schemas import CatalogueResponse
-from vanloom.database import Database
+from vanloom.database import Database, open_autocommit_connection
 
 # After a change, one thread renders while the others wait for its result.
 _render_lock = Lock()
@@ -27,8 +27,8 @@ class RenderedCatalogue:
 
 
 def get_rendered_catalogue(database: Database) -> RenderedCatalogue:
-    with database.begin() as session:
-        revision = session.scalar(_select_revision)
+    with open_autocommit_connection(database) as connection:
+        revision = connection.scalar(_select_revision)
     with _render_lock:
         return _render_catalogue(database, revision)
 

@@ -16,12 +16,16 @@ from vanloom.projects.queries import (
     get_owned_project,
     load_project_list,
 )
+from vanloom.projects.route import ProjectRoute
 from vanloom.projects.saving import store_project
 from vanloom.projects.schemas.sync import ProjectListResponse, ProjectRequest, ProjectResponse
 from vanloom.schemas import Identifier
 
 router = APIRouter(
-    prefix="/projects", tags=["projects"], responses=describe_errors(UnauthorizedError)
+    prefix="/projects",
+    tags=["projects"],
+    route_class=ProjectRoute,
+    responses=describe_errors(UnauthorizedError),
 )
 
 

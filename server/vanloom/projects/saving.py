@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from vanloom.accounts.models import User
 from vanloom.accounts.users import lock_active_user
-from vanloom.database import Database
+from vanloom.database import Database, open_autocommit_connection
 from vanloom.events.publisher import CHANNEL, encode_notification, publish_event
 from vanloom.projects.errors import ProjectLimitError
 from vanloom.projects.models import Project
@@ -63,9 +63,7 @@ def _update_project(
         "notification": encode_notification(user_id, "project", project_id),
         **_build_column_values(request),
     }
-    with database() as session:
-        # One statement is atomic by itself, so BEGIN and COMMIT would only add round trips.
-        connection = session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    with open_autocommit_connection(database) as connection:
         row = connection.execute(_UPDATE_PROJECT, parameters).first()
     return build_project_response(row) if row else None
 
