@@ -1,9 +1,16 @@
 import math
 from datetime import datetime
 
-from vanloom.auth.schemas import InvalidCodeResponse, RetryLaterResponse
 from vanloom.database import get_utc_now
-from vanloom.errors import ApiError
+from vanloom.errors import ApiError, ErrorResponse
+
+
+class InvalidCodeResponse(ErrorResponse):
+    attempts_remaining: int
+
+
+class RetryLaterResponse(ErrorResponse):
+    retry_after_seconds: int
 
 
 class UnauthorizedError(ApiError):

@@ -4,7 +4,6 @@ from typing import Annotated
 from pydantic import AfterValidator
 
 from vanloom.accounts.schemas import EmailAddress, UserResponse
-from vanloom.errors import ErrorResponse
 from vanloom.schemas import Schema, TextConstraints
 
 CODE_LENGTH = 6
@@ -36,11 +35,3 @@ class VerifyRequest(Schema):
 class VerifyResponse(Schema):
     access_token: str
     user: UserResponse
-
-
-class InvalidCodeResponse(ErrorResponse):
-    attempts_remaining: int
-
-
-class RetryLaterResponse(ErrorResponse):
-    retry_after_seconds: int
