@@ -1,13 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
-import { planSystem } from '@/engine/planSystem';
-import { buildCart } from '@/engine/pricing/cart';
-import { buildProject } from '@/engine/testing/buildProject';
-import { testCatalogue } from '@/engine/testing/testCatalogue';
-
-import { createAccount, createEmail } from '../support/auth';
+import { createEmail } from '../support/auth';
 import {
   BACK_OFFICE_URL,
   deliverOrder,
@@ -16,32 +9,19 @@ import {
   signInAsStaff,
   uploadProductPhoto,
 } from '../support/backOffice';
-import { captureScreen } from '../support/captureScreen';
+import { captureWholePage } from '../support/captureWholePage';
 import { API_URL } from '../support/environment';
+import { prepareFullOrder } from '../support/fullOrder';
 import { createPaidOrder, createPendingOrder } from '../support/orders';
 import { expect, test } from '../support/test';
 
-const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
-const MAX_CAPTURE_HEIGHT_PX = 1500;
-const LONG_NAME = 'The very long Sprinter that we are building for the Hebrides';
+const EDITED_SKU = 'ASS030537010';
 
 test.use({ deviceScaleFactor: 1 });
 test.describe.configure({ timeout: 240_000 });
 
-/** Captures the whole page at the project's width, and once at desktop width. */
-async function capturePage(page: Page, name: string) {
-  const phoneViewport = test.info().project.use.viewport!;
-  const desktopViewports = test.info().project.name === 'phone' ? [DESKTOP_VIEWPORT] : [];
-  await page.waitForLoadState();
-  for (const viewport of [...desktopViewports, phoneViewport]) {
-    await page.setViewportSize(viewport);
-    const { width, height } = await page
-      .locator('html')
-      .evaluate((html) => ({ width: html.scrollWidth, height: html.scrollHeight }));
-    expect.soft(width, `content width of ${name}`).toBe(viewport.width);
-    await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_CAPTURE_HEIGHT_PX) });
-    await captureScreen(page, `back-office-${name}`);
-  }
+function capturePage(page: Page, name: string) {
+  return captureWholePage(page, `back-office-${name}`);
 }
 
 async function capturePath(page: Page, path: string, name: string) {
@@ -51,24 +31,6 @@ async function capturePath(page: Page, path: string, name: string) {
 
 function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).click();
-}
-
-/** Uploads a planned van, and returns the request for all of its parts and a kit. */
-async function prepareFullOrder(page: Page) {
-  const account = await createAccount(page);
-  const project = buildProject({ id: randomUUID(), name: LONG_NAME, cooking: 'induction' });
-  const plan = planSystem(project, testCatalogue);
-  await page.request.put(`${API_URL}/projects/${project.id}`, {
-    headers: account.headers,
-    data: { ...project, cables: plan.cables, version: 1 },
-    failOnStatusCode: true,
-  });
-  const request = {
-    projectId: project.id,
-    lines: buildCart(project, plan, testCatalogue).lines.map(({ sku, qty }) => ({ sku, qty })),
-    kitOption: 'madeToMeasure' as const,
-  };
-  return { account, request };
 }
 
 test('sign-in', async ({ page }) => {
@@ -108,6 +70,34 @@ test('fulfilment', async ({ page }) => {
   await capturePath(page, '/activity', 'activity');
 });
 
+test('refund in progress', async ({ page }) => {
+  const { account, request } = await prepareFullOrder(page);
+  const { id } = await createPaidOrder(page, account, { projectId: request.projectId });
+  await signInAsStaff(page);
+
+  await page.request.post(`${API_URL}/dev/orders/${id}/unconfirmed-refund`);
+
+  await capturePath(page, `/orders/${id}`, 'order-refunding');
+  await expect(page.getByRole('heading', { name: 'Refund in progress' })).toBeVisible();
+});
+
+test('erased account', async ({ page }) => {
+  const { account, request } = await prepareFullOrder(page);
+  const lines = request.lines.slice(0, 3);
+  const { id } = await createPaidOrder(page, account, { ...request, lines });
+  await signInAsStaff(page);
+  await refundOrder(page, id);
+
+  await page.request.post(`${API_URL}/account/deletion`, { headers: account.headers });
+
+  await expect(async () => {
+    await page.reload();
+    expect(await page.locator('address').innerText()).toContain('Erased');
+  }).toPass();
+  await capturePage(page, 'order-erased');
+  await capturePath(page, `/orders/${id}/cut-sheet`, 'cut-sheet-erased');
+});
+
 test('unpaid order and the test card page', async ({ page }) => {
   const { account, request } = await prepareFullOrder(page);
   const appRequest = { ...request, returnUrl: 'vanloom://payment-return' };
@@ -135,7 +125,32 @@ test('catalogue', async ({ page }) => {
   await page.getByLabel('From quantity').first().fill('5');
   await clickButton(page, 'Save changes');
   await capturePage(page, 'product-error');
-  await uploadProductPhoto(page, 'ASS030537010', 'assets/icon.png');
-  await uploadProductPhoto(page, 'ASS030537010', 'package.json');
+  await uploadProductPhoto(page, EDITED_SKU, 'assets/icon.png');
+  await uploadProductPhoto(page, EDITED_SKU, 'package.json');
   await capturePage(page, 'product-photo-error');
+});
+
+test('edit conflict', async ({ page }) => {
+  const { account, request } = await prepareFullOrder(page);
+  await signInAsStaff(page);
+  await page.goto(`${BACK_OFFICE_URL}/catalogue/${EDITED_SKU}`);
+  await createPendingOrder(page, account, { ...request, lines: [{ sku: EDITED_SKU, qty: 2 }] });
+
+  await page.getByLabel('Available to sell').fill('75');
+  await clickButton(page, 'Save changes');
+
+  await expect(page.getByRole('alert')).toContainText('The stock has just changed');
+  await capturePage(page, 'product-conflict');
+});
+
+test('oversized upload', async ({ page }) => {
+  const photo = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.alloc(12_000_000) };
+  await signInAsStaff(page);
+  await page.goto(`${BACK_OFFICE_URL}/catalogue/${EDITED_SKU}`);
+
+  await page.getByLabel('JPEG, PNG or WebP').setInputFiles(photo);
+  await clickButton(page, 'Upload photo');
+
+  await expect(page.getByText('must not exceed 5 MB')).toBeVisible();
+  await capturePage(page, 'upload-too-large');
 });

@@ -3,7 +3,7 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import staff_login
+from dev import staff_endpoints
 from dev.card_page import create_card_router
 from dev.local_storage import LocalStorage
 from dev.mail_endpoints import create_mail_router
@@ -24,7 +24,7 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     )
     app = create_app(settings, adapters)
     app.include_router(create_card_router(gateway))
-    app.include_router(staff_login.router)
+    app.include_router(staff_endpoints.router)
     app.include_router(create_mail_router(MailSink(settings.data_directory)))
     app.add_middleware(RequestOriginMiddleware)
     # The browser preview runs on another origin. Phones need no CORS, so production has none.

@@ -2,11 +2,14 @@ from contextlib import contextmanager
 
 import pytest
 from sqlalchemy import make_url, text
+from structlog.testing import capture_logs
 
 from dev.databases import connect_to_server
 from tests.support.projects import put_project
 from tests.support.responses import get_error
 from vanloom.auth.tokens import create_token
+from vanloom.backoffice.cookies import SESSION_COOKIE
+from vanloom.backoffice.staff import STAFF_TOKEN
 
 
 @contextmanager
@@ -28,6 +31,16 @@ def refuse_connections(database_url):
 def test_read_returns_503(client, database_url, url):
     with refuse_connections(database_url):
         assert get_error(client.get(url)) == (503, "service_unavailable")
+
+
+def test_back_office_logs_outage(client, settings, user, database_url):
+    client.cookies[SESSION_COOKIE] = create_token(settings, user.id, STAFF_TOKEN)
+
+    with refuse_connections(database_url), capture_logs() as records:
+        response = client.get("/backoffice/orders")
+
+    assert response.status_code == 503
+    assert [record["event"] for record in records] == ["database_unavailable"]
 
 
 def test_write_succeeds_on_retry_after_outage(client, database_url):

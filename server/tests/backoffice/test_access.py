@@ -1,7 +1,9 @@
 import pytest
 
-from tests.support.back_office import get_input_value, post_form
+from tests.support.back_office import post_form
+from tests.support.html import get_input_value
 from tests.support.orders import STAFF_EMAIL
+from tests.support.sign_in import build_wrong_code
 from tests.support.users import create_user
 from vanloom.auth.tokens import create_token
 from vanloom.backoffice import sign_in
@@ -94,7 +96,7 @@ def test_invalid_address_stays_in_the_form(browser):
 
 def test_fifth_wrong_code_locks_the_address(browser, inbox):
     post_form(browser, "/sign-in", email=STAFF_EMAIL)
-    wrong_code = "111111" if inbox.get_latest_code(STAFF_EMAIL) == "000000" else "000000"
+    wrong_code = build_wrong_code(inbox.get_latest_code(STAFF_EMAIL))
 
     responses = [
         post_form(browser, "/verify", email=STAFF_EMAIL, code=wrong_code) for _ in range(5)

@@ -1,7 +1,8 @@
 import pytest
 
-from tests.support.back_office import get_input_value, list_row_titles, post_form
+from tests.support.back_office import post_form
 from tests.support.catalogue import FUSE_SKU, fetch_item, get_seed_items, update_product
+from tests.support.html import get_input_value, list_row_titles
 from tests.support.images import build_image
 from vanloom.middleware.body_limit import BYTES_PER_MB
 

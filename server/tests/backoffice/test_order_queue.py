@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.back_office import list_row_titles
+from tests.support.html import list_row_titles
 from tests.support.orders import build_address, create_paid_order, create_pending_order, ship_order
 from tests.support.projects import put_project
 from vanloom.backoffice import paging

@@ -42,6 +42,12 @@ def test_logs_request_with_id_from_response_header(client, log_path):
     assert find_record(log_path, "request").items() >= expected.items()
 
 
+def test_logs_back_office_route_with_its_prefix(client, log_path):
+    client.get("/backoffice/orders/order-1")
+
+    assert find_record(log_path, "request")["route"] == "/backoffice/orders/{order_id}"
+
+
 def test_logs_no_address_code_or_token(anonymous_client, inbox, log_path):
     code = receive_code(anonymous_client, inbox)
     token = verify_code(anonymous_client, code).json()["accessToken"]

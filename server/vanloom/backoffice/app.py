@@ -16,6 +16,7 @@ from vanloom.backoffice.orders import actions as order_actions
 from vanloom.backoffice.orders import pages as order_pages
 from vanloom.backoffice.rendering import redirect_to, render_page
 from vanloom.database import OUTAGE_ERRORS
+from vanloom.error_handler import report_database_outage
 
 ROUTERS = (
     sign_in.router,
@@ -39,6 +40,7 @@ def mount_back_office(parent: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(_render_invalid_request)
     for error_type in OUTAGE_ERRORS:
         app.exception_handler(error_type)(_render_outage)
+    app.exception_handler(Exception)(_render_unhandled_error)
     parent.mount(ROOT_PATH, app)
 
 
@@ -56,8 +58,14 @@ def _render_invalid_request(request: Request, error: RequestValidationError) -> 
     return _render_error(request, HTTPStatus.UNPROCESSABLE_ENTITY, message)
 
 
-def _render_outage(request: Request, _error: Exception) -> Response:
-    return _render_error(request, HTTPStatus.SERVICE_UNAVAILABLE, "The database is unavailable")
+def _render_outage(request: Request, error: Exception) -> Response:
+    return _render_http_error(request, report_database_outage(error))
+
+
+def _render_unhandled_error(request: Request, _error: Exception) -> Response:
+    """Starlette re-raises the error afterwards, so the request log still records it."""
+    message = "The server hit an unexpected error. Check whether your change was saved"
+    return _render_error(request, HTTPStatus.INTERNAL_SERVER_ERROR, message)
 
 
 def _render_error(request: Request, status_code: int, message: str) -> Response:

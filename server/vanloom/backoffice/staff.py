@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 
 from vanloom.accounts.models import User
-from vanloom.accounts.users import find_active_user
+from vanloom.auth.dependencies import get_current_user
 from vanloom.auth.errors import UnauthorizedError
 from vanloom.auth.tokens import TokenKind, decode_token
 from vanloom.backoffice.cookies import SESSION_COOKIE
@@ -16,9 +16,8 @@ STAFF_TOKEN = TokenKind(audience="backoffice", lifetime=timedelta(hours=12))
 def get_current_staff(request: Request, database: DatabaseDep, settings: SettingsDep) -> User:
     """The role is read on every request, so that revoking it takes effect at once."""
     claims = decode_token(settings, request.cookies.get(SESSION_COOKIE, ""), STAFF_TOKEN)
-    with database.begin() as session:
-        user = find_active_user(session, claims.user_id)
-    if user is None or not user.is_staff:
+    user = get_current_user(claims, database)
+    if not user.is_staff:
         raise UnauthorizedError
     request.state.staff = user
     return user

@@ -5,6 +5,7 @@ from http import HTTPStatus
 import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.exceptions import HTTPException
+from starlette.routing import Route
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from vanloom.error_handler import build_error_response
@@ -48,8 +49,13 @@ class RequestLogMiddleware:
         logger.info(
             "request",
             method=scope["method"],
-            # The route's template: a real path or query string can hold personal data.
-            route=getattr(scope.get("route"), "path", None),
+            route=get_route_template(scope),
             status=status_code,
             duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
         )
+
+
+def get_route_template(scope: Scope) -> str | None:
+    """A real path or query string can hold personal data. `root_path` is a mount's prefix."""
+    route = scope.get("route")
+    return f"{scope.get('root_path', '')}{route.path}" if isinstance(route, Route) else None

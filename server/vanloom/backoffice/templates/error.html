@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% block title %}{{ {404: "Page not found", 409: "This order has changed", 413: "That is too large", 503: "Try again shortly"}.get(status_code, "That didn’t work") }}{% endblock %}
+{% block title %}{{ {404: "Page not found", 409: "This order has changed", 413: "That file is too large", 503: "Try again shortly"}.get(status_code, "That didn’t work") }}{% endblock %}
 {% block panel %}
 <section class="card empty">
   <img src="{{ root }}/static/van.svg" alt="">

@@ -10,13 +10,13 @@
   <body style="margin: 0; background: #FAF6E9;">
     <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="background: #FAF6E9;">
       <tr>
-        <td align="center" style="padding: 32px 16px;">
+        <td align="center" style="padding: 32px 12px;">
           <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width: 520px; font-family: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; font-size: 15px; line-height: 22px; color: #484742;">
             <tr>
-              <td style="padding: 20px 28px; background: #FFD500; border-radius: 20px 20px 0 0; font-size: 22px; font-weight: 700; letter-spacing: -0.4px; color: #1C1C1E;">Vanloom</td>
+              <td style="padding: 20px 22px; background: #FFD500; border-radius: 20px 20px 0 0; font-size: 22px; font-weight: 700; letter-spacing: -0.4px; color: #1C1C1E;">Vanloom</td>
             </tr>
             <tr>
-              <td style="padding: 28px; background: #FFFDF7; border: 1px solid #EFE8D6; border-top: 0; border-radius: 0 0 20px 20px;">
+              <td style="padding: 26px 22px; background: #FFFDF7; border: 1px solid #EFE8D6; border-top: 0; border-radius: 0 0 20px 20px; word-break: break-word;">
                 <h1 style="margin: 0 0 12px; font-size: 24px; line-height: 30px; color: #1C1C1E;">{% block heading %}{% endblock %}</h1>
                 {% block content %}{% endblock %}
               </td>

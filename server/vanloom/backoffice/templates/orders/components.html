@@ -12,6 +12,10 @@
 <span class="badge {{ STATUSES[order.display_status].tone }}">{{ order.display_status | capitalize }}</span>
 {% endmacro %}
 
+{% macro step(label, time) %}
+<li class="{{ 'complete' if time }}"><strong>{{ label }}</strong><p class="caption">{{ time | timestamp if time else "–" }}</p></li>
+{% endmacro %}
+
 {% macro address(order) %}
 <address>
   {% for line in order.address_lines %}

@@ -1,7 +1,11 @@
 {% extends "orders/printable.html" %}
 {% block title %}Cut sheet {{ order.display_number }}{% endblock %}
 {% block sheet %}
-{% if order.kit_option == "madeToMeasure" %}
+{% if order.kit_option != "madeToMeasure" %}
+{{ ui.empty_state("Nothing to cut", "This order has no made-to-measure kit.", "Open the pick list", "/orders/" ~ order.id ~ "/pick-list") }}
+{% elif not kit.cables %}
+{{ ui.empty_state("Cable list erased", "The customer deleted their account. The pick list still shows the kit’s materials.", "Open the pick list", "/orders/" ~ order.id ~ "/pick-list") }}
+{% else %}
 <p class="secondary">Cut each cable to its length, crimp and heat-shrink both ends, and put its label on both ends.</p>
 <div class="card flush">
   <table class="records collapsible">
@@ -23,7 +27,5 @@
     </tbody>
   </table>
 </div>
-{% else %}
-{{ ui.empty_state("Nothing to cut", "This order has no made-to-measure kit.", "Open the pick list", "/orders/" ~ order.id ~ "/pick-list") }}
 {% endif %}
 {% endblock %}

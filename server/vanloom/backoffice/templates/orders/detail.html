@@ -31,7 +31,7 @@
             <td class="end">{{ line.total_pence | pence }}</td>
           </tr>
           {% endfor %}
-          {% if kit.cables %}
+          {% if order.kit_cable_count %}
           <tr>
             <td><strong>{{ kit_names[order.kit_option] }}</strong><p class="caption">{{ order.kit_cable_count }} {{ "cable" if order.kit_cable_count == 1 else "cables" }}</p></td>
             <td class="wide-only"></td>

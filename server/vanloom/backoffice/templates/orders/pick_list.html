@@ -15,7 +15,7 @@
 {% if totals.lines %}
 <div class="card flush">
   <table class="records">
-    <thead><tr><th>Parts</th><th class="end">Quantity</th></tr></thead>
+    <thead><tr><th>Parts</th><th class="end">Qty</th></tr></thead>
     <tbody>
       {% for line in totals.lines | sort(attribute="category,sku") %}
       {{ pick_row(line.name, orders.line_caption(line), line.qty) }}
@@ -27,7 +27,7 @@
 {% if kit.materials %}
 <div class="card flush">
   <table class="records">
-    <thead><tr><th>{{ kit_names[order.kit_option] }}</th><th class="end">Quantity</th></tr></thead>
+    <thead><tr><th>{{ kit_names[order.kit_option] }}</th><th class="end">Qty</th></tr></thead>
     <tbody>
       {% for material in kit.materials if material.category != "kitService" %}
       {{ pick_row(material.name, material.sku, material.qty | number ~ (" m" if material.category == "cable" else "")) }}

@@ -10,9 +10,14 @@
   </div>
   {% if order.paid_at %}
   <ol class="steps">
-    {% for label, time in (("Paid", order.paid_at), ("Shipped", order.shipped_at), ("Delivered", order.delivered_at)) %}
-    <li class="{{ 'complete' if time }}"><strong>{{ label }}</strong><p class="caption">{{ time | timestamp if time else "–" }}</p></li>
-    {% endfor %}
+    {{ orders.step("Paid", order.paid_at) }}
+    {% if order.refund_started_at %}
+    {{ orders.step("Shipped", order.shipped_at) if order.shipped_at }}
+    {{ orders.step("Refunded", order.refunded_at) }}
+    {% else %}
+    {{ orders.step("Shipped", order.shipped_at) }}
+    {{ orders.step("Delivered", order.delivered_at) }}
+    {% endif %}
   </ol>
   {% elif order.status == "failed" %}
   <p class="secondary">Payment {{ order.failure_reason }}. No money was taken, and the stock is released.</p>
