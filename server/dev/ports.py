@@ -1,8 +1,8 @@
 import socket
-import time
+
+from dev.polling import wait_until
 
 LOOPBACK_HOST = "127.0.0.1"
-STARTUP_TIMEOUT_SECONDS = 120
 
 
 def find_free_port() -> int:
@@ -17,8 +17,4 @@ def is_port_open(port: int) -> bool:
 
 
 def wait_for_port(port: int) -> None:
-    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
-    while not is_port_open(port):
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"Port {port} did not open within {STARTUP_TIMEOUT_SECONDS} s")
-        time.sleep(0.1)
+    wait_until(lambda: is_port_open(port))

@@ -1,17 +1,16 @@
 """Runs `vanloom.main` and `vanloom.worker` as processes, configured only by the environment."""
 
-import os
-
 import httpx2
 import pytest
 
 from dev.broker import prepare_database_broker
 from dev.databases import create_temporary_database
+from dev.polling import wait_until
 from dev.ports import find_free_port, wait_for_port
 from dev.processes import run_python_module
-from tests.support.concurrency import wait_until
+from tests.fakes.smtp_server import SmtpServer
+from tests.support.production_environment import build_production_environment
 from tests.support.sign_in import request_code, verify_code
-from tests.support.smtp_server import PASSWORD, USERNAME, SmtpServer
 from vanloom.migration import migrate_database
 
 
@@ -26,22 +25,8 @@ def smtp_server(tmp_path):
 def environment(smtp_server):
     with create_temporary_database("production") as database_url:
         migrate_database(database_url)
-        yield os.environ | {
-            "DATABASE_URL": database_url,
-            "BROKER_URL": prepare_database_broker(database_url),
-            "SECRET_KEY": "test-secret-key-of-at-least-32-bytes",
-            "SENDER_EMAIL": "hello@vanloom.test",
-            "SUPPORT_EMAIL": "support@vanloom.test",
-            "SMTP_HOST": smtp_server.settings.host,
-            "SMTP_PORT": str(smtp_server.settings.port),
-            "SMTP_USERNAME": USERNAME,
-            "SMTP_PASSWORD": PASSWORD,
-            "SMTP_CA_FILE": str(smtp_server.settings.ca_file),
-            "S3_ENDPOINT_URL": f"http://127.0.0.1:{find_free_port()}",
-            "S3_BUCKET": "unused",
-            "S3_ACCESS_KEY_ID": "unused",
-            "S3_SECRET_ACCESS_KEY": "unused",
-        }
+        broker_url = prepare_database_broker(database_url)
+        yield build_production_environment(database_url, broker_url, smtp_server.settings)
 
 
 @pytest.fixture

@@ -1,8 +1,8 @@
 from structlog.testing import capture_logs
 
+from dev.polling import wait_until
 from dev.ports import find_free_port
 from tests.fakes.mailer import FakeMailer
-from tests.support.concurrency import wait_until
 from vanloom.celery_app import create_celery_app
 from vanloom.task_queue import CeleryTaskQueue, TaskName
 

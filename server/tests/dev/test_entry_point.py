@@ -7,9 +7,9 @@ from contextlib import contextmanager, suppress
 import httpx2
 import pytest
 
+from dev.polling import wait_until
 from dev.ports import find_free_port, wait_for_port
 from dev.processes import SERVER_DIRECTORY
-from tests.support.concurrency import wait_until
 from tests.support.sign_in import request_code, verify_code
 
 COMMAND = [sys.executable, "-m", "dev"]

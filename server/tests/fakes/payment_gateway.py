@@ -80,10 +80,12 @@ class FakePaymentGateway:
         payments = self._execute_sql("SELECT * FROM payments WHERE order_id = ?", order_id)
         return payments[0] if payments else None
 
+    def list_charges(self) -> list[FakePayment]:
+        """List the payments that have been charged and not refunded."""
+        return self._execute_sql("SELECT * FROM payments WHERE status = 'paid'")
+
     def get_balance_pence(self) -> int:
-        """Return the total that has been charged and not refunded."""
-        payments = self._execute_sql("SELECT * FROM payments WHERE status = 'paid'")
-        return sum(payment.amount_pence for payment in payments)
+        return sum(payment.amount_pence for payment in self.list_charges())
 
     def _execute_sql(self, sql: str, *parameters: object) -> list[FakePayment]:
         with closing(sqlite3.connect(self._path, timeout=30, isolation_level=None)) as connection:

@@ -2,11 +2,11 @@ import socket
 
 import pytest
 
+from tests.fakes.smtp_server import SmtpServer
 from tests.support.clock import advance_clock
 from tests.support.emails import RECIPIENT, enqueue_sample_email
 from tests.support.inbox import get_body
 from tests.support.rows import count_rows
-from tests.support.smtp_server import SmtpServer
 from vanloom.mail.delivery import send_pending_emails
 from vanloom.mail.models import OutboxEmail
 from vanloom.mail.smtp_mailer import SmtpMailer

@@ -1,4 +1,3 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
@@ -13,11 +12,3 @@ def run_concurrently(function, count):
 
     with ThreadPoolExecutor(count) as executor:
         return list(executor.map(call_after_barrier, range(count)))
-
-
-def wait_until(predicate, timeout_seconds=60):
-    deadline = time.monotonic() + timeout_seconds
-    while not (result := predicate()):
-        assert time.monotonic() < deadline, f"predicate still false after {timeout_seconds} s"
-        time.sleep(0.05)
-    return result
