@@ -1,4 +1,8 @@
+import { FUSE_SKU } from '@/testing/buildOrder';
+import { createSingleLineOverrides } from '@/testing/cartProjects';
+
 import { signInThroughForm } from './support/auth';
+import { refundOrder, signInAsStaff } from './support/backOffice';
 import {
   buildSingleFuseCart,
   fillAddress,
@@ -9,16 +13,16 @@ import {
   payByCard,
   submitCheckoutStep,
 } from './support/checkout';
-import {
-  createPaidOrder,
-  createPendingOrder,
-  DECLINED_CARD_NUMBER,
-  listOrders,
-} from './support/orders';
+import { createPaidOrder, DECLINED_CARD_NUMBER, listOrders } from './support/orders';
 import { seedProject } from './support/projects';
+import {
+  getTierOption,
+  getVisibleText,
+  listServerProjects,
+  navigateToConfigurator,
+  openBuildsAs,
+} from './support/sync';
 import { expect, test } from './support/test';
-
-const CHARGE_URL = '**/orders/*/charge';
 
 test('acceptance 9: paying for one fuse unlocks the schematic and its cable table', async ({
   page,
@@ -85,43 +89,56 @@ test('closing the card page cancels the order', async ({ page }) => {
   expect(await listOrders(page, account)).toMatchObject([{ failureReason: 'cancelled' }]);
 });
 
-test('a lost charge response resolves to one paid order', async ({ page }) => {
-  const { account } = await openCart(page);
-  await openReviewStep(page);
-  await page.route(CHARGE_URL, (route) => route.fetch().then(() => route.abort()));
+test('a second order charges only for what was added', async ({ page }) => {
+  const { account, project } = await openCart(page, createSingleLineOverrides(FUSE_SKU, 3));
+  await createPaidOrder(page, account, { projectId: project.id });
 
+  await openReviewStep(page);
   await payByCard(page);
 
   await expect(page.getByText('Order confirmed')).toBeVisible();
-  expect(await listOrders(page, account)).toMatchObject([{ status: 'paid' }]);
+  expect((await listOrders(page, account))[0]).toMatchObject({ lines: [{ qty: 2 }] });
 });
 
-test('a restart completes a charge that never reached the server', async ({ page }) => {
-  const { account } = await openCart(page);
-  await openReviewStep(page);
-  await page.route(CHARGE_URL, (route) => route.abort());
-  await payByCard(page);
-  await page.getByText('Confirming your payment').waitFor();
-  const orderUrl = page.url();
-
-  await page.goto('about:blank');
-  await page.unroute(CHARGE_URL);
-  await page.goto(orderUrl);
-
-  await expect(page.getByText('Order confirmed')).toBeVisible();
-  expect(await listOrders(page, account)).toMatchObject([{ status: 'paid' }]);
-});
-
-test('Checkout continues an unpaid order instead of creating another', async ({ page }) => {
+test('a refund returns the parts to the open shopping list', async ({ page, secondPage }) => {
   const { account, project } = await openCart(page);
-  const { id } = await createPendingOrder(page, account, { projectId: project.id });
+  const order = await createPaidOrder(page, account, { projectId: project.id });
+  await expect(getVisibleText(page, 'Already ordered')).toBeVisible();
 
-  await getCheckoutButton(page).click();
-  await page.getByRole('button', { name: 'See that order' }).click();
-  await payByCard(page);
+  await signInAsStaff(secondPage);
+  await refundOrder(secondPage, order.id);
 
-  await expect(page.getByText('Order confirmed')).toBeVisible();
-  expect(await listOrders(page, account)).toMatchObject([{ id, status: 'paid' }]);
+  await expect(getVisibleText(page, 'Already ordered')).toBeHidden();
+  await expect(getCheckoutButton(page)).toBeEnabled();
+});
+
+test('a device without live updates does not pay for parts that another has bought', async ({
+  page,
+}) => {
+  await page.routeWebSocket(/\/events$/, () => {});
+  const { account, project } = await openCart(page);
+  await openReviewStep(page);
+  const { id } = await createPaidOrder(page, account, { projectId: project.id });
+
+  await page.getByRole('button', { name: /^Pay £/ }).click();
+
+  await expect(page.getByText('Nothing to pay for')).toBeVisible();
+  expect(await listOrders(page, account)).toMatchObject([{ id }]);
+});
+
+test('opening Checkout causes no conflict with an offline edit', async ({ page, secondPage }) => {
+  const { account } = await openCart(page, { name: 'Ski van', systemTier: 'budget' });
+  await openBuildsAs(secondPage, account);
+  await navigateToConfigurator(secondPage);
+  await secondPage.context().setOffline(true);
+  await getTierOption(secondPage, 'Premium').click();
+  await openReviewStep(page);
+
+  await secondPage.context().setOffline(false);
+
+  await expect
+    .poll(() => listServerProjects(page, account))
+    .toMatchObject([{ systemTier: 'premium' }]);
 });
 
 test('a kit alone is ordered later, to the address of the last order', async ({ page }) => {

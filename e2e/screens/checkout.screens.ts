@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { buildQuote } from '@/testing/buildOrder';
+import { buildQuote, FUSE_SKU } from '@/testing/buildOrder';
+import { createSingleLineOverrides } from '@/testing/cartProjects';
 
+import { signIn } from '../support/auth';
 import { captureScreen } from '../support/captureScreen';
 import {
   fillAddress,
   getCheckoutButton,
+  openCardPage,
   openCart,
   openReviewStep,
   payByCard,
@@ -49,6 +52,12 @@ test('checkout failures at payment', async ({ page, context }) => {
   await page.getByText('Your card was declined').waitFor();
   await captureScreen(page, 'checkout-declined');
 
+  const cardPage = await openCardPage(page);
+  await captureScreen(page, 'checkout-paying');
+  await cardPage.close();
+  await page.getByText('Payment cancelled').waitFor();
+  await captureScreen(page, 'checkout-cancelled');
+
   const json = { code: 'price_changed', message: 'expectedTotalPence is stale' };
   await page.route(`${API_URL}/orders`, (route) => route.fulfill({ status: 409, json }));
   await page.getByRole('button', { name: /^Pay £/ }).click();
@@ -60,7 +69,7 @@ test('checkout failures at payment', async ({ page, context }) => {
   await captureScreen(page, 'checkout-offline');
 });
 
-test('checkout before the first step', async ({ page }) => {
+test('checkout before the first step', async ({ page, context }) => {
   await openCart(page);
   const shortage = {
     sku: 'a',
@@ -82,6 +91,26 @@ test('checkout before the first step', async ({ page }) => {
   await captureEntryState(page, 'We couldn’t reach the shop', 'checkout-error');
   await page.route(QUOTE_URL, () => {});
   await captureEntryState(page, 'Pricing your order', 'checkout-loading');
+  await context.setOffline(true);
+  await captureEntryState(page, "You're offline", 'checkout-offline-entry');
+});
+
+test('checkout with nothing to pay for', async ({ page }) => {
+  await signIn(page);
+  const project = await seedProject(page, createSingleLineOverrides(FUSE_SKU, 0));
+  await page.goto(`/builds/${project.id}/checkout`);
+  await page.getByText('Nothing to pay for').waitFor();
+  await captureScreen(page, 'checkout-empty');
+});
+
+test('checkout of a refused kit', async ({ page }) => {
+  await signIn(page);
+  const project = await seedProject(page);
+  await page.goto(`/builds/${project.id}/checkout?kitOnly=true`);
+  await fillAddress(page);
+  await submitCheckoutStep(page, 'Continue');
+  await submitCheckoutStep(page, 'Review and pay');
+  await captureScreen(page, 'checkout-kit-refused');
 });
 
 test('checkout as a guest', async ({ page }) => {

@@ -1,5 +1,10 @@
 import type { OrderResponse } from '@/lib/generated/api';
-import { buildFailedOrder, buildOrder, buildPendingOrder } from '@/testing/buildOrder';
+import {
+  buildFailedOrder,
+  buildOrder,
+  buildPendingOrder,
+  TEST_ADDRESS,
+} from '@/testing/buildOrder';
 
 import { seedGuestSession, signIn } from '../support/auth';
 import { captureScreen } from '../support/captureScreen';
@@ -8,6 +13,7 @@ import { API_URL } from '../support/environment';
 import { seedProject } from '../support/projects';
 import { test } from '../support/test';
 
+const ORDER_LIST_URL = `${API_URL}/orders?*`;
 const SHIPMENT = { shippedAt: '2026-01-07T09:40:00Z', trackingRef: 'AB 1234 5678 9GB' };
 const KIT = {
   kitOption: 'madeToMeasure',
@@ -19,6 +25,7 @@ const KIT = {
 
 const ORDERS_BY_STATE: Record<string, OrderResponse> = {
   shipped: buildOrder({ status: 'shipped', ...SHIPMENT, ...KIT }),
+  delivered: buildOrder({ status: 'delivered', ...SHIPMENT, deliveredAt: '2026-01-08T11:05:00Z' }),
   unpaid: buildPendingOrder(),
   confirming: buildPendingOrder({ isCharging: true }),
   failed: buildFailedOrder('declined'),
@@ -26,6 +33,11 @@ const ORDERS_BY_STATE: Record<string, OrderResponse> = {
     status: 'refunded',
     refundedAt: '2026-01-09T15:00:00Z',
     projectName: 'The Llanfairpwllgwyngyllgogerychwyrndrobwll expedition wagon',
+    address: {
+      ...TEST_ADDRESS,
+      recipientName: 'Alexandra Featherstonehaugh-Cholmondeley',
+      city: 'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch',
+    },
   }),
 };
 
@@ -46,9 +58,7 @@ test('orders in each status', async ({ page }) => {
     number: `VL-${10482 - index}`,
     projectId: project.id,
   }));
-  await page.route(`${API_URL}/orders`, (route) =>
-    route.fulfill({ json: { items, nextCursor: null } }),
-  );
+  await page.route(ORDER_LIST_URL, (route) => route.fulfill({ json: { items, nextCursor: null } }));
   await page.goto('/orders');
   await page.getByText('VL-10482').waitFor();
   await captureScreen(page, 'orders');
@@ -66,7 +76,7 @@ test('orders in each status', async ({ page }) => {
 
 test('orders without data', async ({ page, context }) => {
   await signIn(page);
-  await page.route(`${API_URL}/orders`, (route) => route.abort());
+  await page.route(ORDER_LIST_URL, (route) => route.abort());
   await page.goto('/orders');
   await page.getByText('We couldn’t load your orders').waitFor();
   await captureScreen(page, 'orders-error');
@@ -81,10 +91,38 @@ test('orders without data', async ({ page, context }) => {
 
 test('orders loading', async ({ page }) => {
   await signIn(page);
-  await page.route(`${API_URL}/orders`, () => {});
+  await page.route(ORDER_LIST_URL, () => {});
   await page.goto('/orders');
   await page.getByLabel('Loading your orders').waitFor();
   await captureScreen(page, 'orders-loading');
+});
+
+test('order without data', async ({ page }) => {
+  await signIn(page);
+  await page.goto('/orders/unknown');
+  await page.getByText('We can’t find that order').waitFor();
+  await captureScreen(page, 'order-not-found');
+  await page.route(`${API_URL}/orders/unknown`, (route) => route.abort());
+  await page.reload();
+  await page.getByText('We couldn’t load this order').waitFor();
+  await captureScreen(page, 'order-error');
+  await page.route(`${API_URL}/orders/unknown`, () => {});
+  await page.reload();
+  await page.getByLabel('Loading this order').waitFor();
+  await captureScreen(page, 'order-loading');
+});
+
+test('interrupted payment', async ({ page, context }) => {
+  await openCart(page);
+  await openReviewStep(page);
+  await openCardPage(page);
+  await page.goto('/builds');
+  await page.getByText('Not paid yet').waitFor();
+  await captureScreen(page, 'order-interrupted');
+  await page.getByText('Not paid yet').click();
+  await page.getByRole('button', { name: 'Continue payment' }).waitFor();
+  await context.setOffline(true);
+  await captureScreen(page, 'order-offline');
 });
 
 test('orders as a guest', async ({ page }) => {

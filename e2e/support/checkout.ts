@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { planSystem } from '@/engine/planSystem';
-import { buildCart } from '@/engine/pricing/cart';
-import { clearCart } from '@/engine/pricing/cartEdits';
 import type { Project } from '@/engine/project/project.schema';
-import { buildProject } from '@/engine/testing/buildProject';
-import { testCatalogue } from '@/engine/testing/testCatalogue';
 import { FUSE_SKU, TEST_ADDRESS } from '@/testing/buildOrder';
+import { createSingleLineOverrides } from '@/testing/cartProjects';
 
 import { signIn } from './auth';
 import { ACCEPTED_CARD_NUMBER } from './orders';
@@ -14,10 +10,7 @@ import { seedProject } from './projects';
 
 /** Overrides that leave one fuse in the cart, so that a test does not use up scarce stock. */
 export function buildSingleFuseCart(): Partial<Project> {
-  const project = buildProject();
-  const cart = buildCart(project, planSystem(project, testCatalogue), testCatalogue);
-  const removals = clearCart(project, cart).cartOverrides.filter(({ sku }) => sku !== FUSE_SKU);
-  return { cartOverrides: [...removals, { sku: FUSE_SKU, qty: 1, added: true }] };
+  return createSingleLineOverrides(FUSE_SKU, 1);
 }
 
 /** Signs in to a new account and opens a project's shopping list. */
@@ -63,8 +56,11 @@ export async function openCardPage(page: Page) {
   return cardPage;
 }
 
-export async function payByCard(page: Page, cardNumber = ACCEPTED_CARD_NUMBER) {
-  const cardPage = await openCardPage(page);
+export async function payByCard(page: Page, cardNumber?: string) {
+  await submitCard(await openCardPage(page), cardNumber);
+}
+
+export async function submitCard(cardPage: Page, cardNumber = ACCEPTED_CARD_NUMBER) {
   await cardPage.getByLabel('Card number').fill(cardNumber);
   await Promise.all([
     cardPage.waitForEvent('close'),

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount, formatPence } from '@/engine/format';
-import type { OrderResponse } from '@/lib/generated/api';
+import type { OrderLine, OrderResponse } from '@/lib/generated/api';
 import { layout, sizes, spacing } from '@/lib/theme';
 
 import { useCatalogue } from '../hooks/useCatalogue';
@@ -10,7 +10,7 @@ import { KIT_NAMES } from '../utils/orderText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ListCard } from './ListCard';
-import { ListRow } from './ListRow';
+import { OrderLineRow } from './OrderLineRow';
 import { PressableScale } from './PressableScale';
 import { PriceBreakdown } from './PriceBreakdown';
 import { ProductImage } from './ProductImage';
@@ -28,6 +28,11 @@ interface OrderSummaryCardProps {
   totalLabel: string;
 }
 
+function describeLinePrice({ qty, unitPricePence, discountPct }: OrderLine): string {
+  const price = `${qty} × ${formatPence(unitPricePence)}`;
+  return discountPct > 0 ? `${price}, ${discountPct}%\u00A0off` : price;
+}
+
 export function OrderSummaryCard({ summary, totalLabel }: OrderSummaryCardProps): ReactElement {
   const catalogue = useCatalogue();
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_LINE_COUNT);
@@ -36,20 +41,20 @@ export function OrderSummaryCard({ summary, totalLabel }: OrderSummaryCardProps)
   return (
     <ListCard>
       {summary.kitOption !== 'none' && (
-        <ListRow
-          leading={<ProductImage item={undefined} category="cable" size={40} />}
-          title={KIT_NAMES[summary.kitOption]}
-          subtitle={formatCount(summary.kitCableCount, 'cable')}
-          trailing={<AppText>{formatPence(summary.kitPence)}</AppText>}
+        <OrderLineRow
+          image={<ProductImage item={undefined} category="cable" size={40} />}
+          name={KIT_NAMES[summary.kitOption]}
+          detail={formatCount(summary.kitCableCount, 'cable')}
+          totalPence={summary.kitPence}
         />
       )}
       {summary.lines.slice(0, visibleCount).map((line) => (
-        <ListRow
+        <OrderLineRow
           key={line.sku}
-          leading={<ProductImage item={catalogue.itemsBySku.get(line.sku)} size={40} />}
-          title={line.name}
-          subtitle={`${line.qty} × ${formatPence(line.unitPricePence)}${line.discountPct > 0 ? ` · ${line.discountPct}% off` : ''}`}
-          trailing={<AppText>{formatPence(line.totalPence)}</AppText>}
+          image={<ProductImage item={catalogue.itemsBySku.get(line.sku)} size={40} />}
+          name={line.name}
+          detail={describeLinePrice(line)}
+          totalPence={line.totalPence}
         />
       ))}
       {hiddenCount > 0 && (

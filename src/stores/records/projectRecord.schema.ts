@@ -4,8 +4,8 @@ import { projectSchema } from '@/engine/project/project.schema';
 
 const revisionSchema = z.object({
   project: projectSchema,
-  /** Increases with every edit. The server also accepts 0 for a new project. */
-  version: z.int().min(0),
+  /** Increases with every edit. */
+  version: z.int().min(1),
   updatedAt: z.iso.datetime({ offset: true }),
 });
 

@@ -24,7 +24,7 @@ export function useCheckout(project: Project, isKitOnly: boolean): Checkout {
   const cart = useCart(project);
   // The catalogue that priced the shopping list. Quoting revalidates the live one.
   const [displayedCatalogue] = useState(useCatalogue());
-  const placement = usePlaceOrder();
+  const placement = usePlaceOrder(project, cart);
   // A paid extra is opt-in, unless it is the whole order.
   const [kitChoice, setKitChoice] = useState<KitChoice>({
     option: isKitOnly ? 'madeToMeasure' : 'none',

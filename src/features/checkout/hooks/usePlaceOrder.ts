@@ -1,14 +1,18 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { ApiError } from '@/lib/apiError';
+import type { Cart } from '@/engine/pricing/cart.types';
+import { recordPlannedQuantities } from '@/engine/pricing/cartEdits';
+import type { Project } from '@/engine/project/project.schema';
 import { createId } from '@/lib/createId';
 import type { OrderResponse, OrderRequest } from '@/lib/generated/api';
-import { queryKeys } from '@/lib/queryKeys';
+import { usePaymentMutation } from '@/shared/hooks/usePaymentMutation';
+import { getPaymentReturnUrl } from '@/shared/services/cardPage.service';
 import { createOrder } from '@/shared/services/order.service';
-import { collectPayment, getPaymentReturnUrl } from '@/shared/services/payment.service';
-import { applyPaymentOutcome } from '@/shared/utils/paymentOutcome';
+import { collectPayment } from '@/shared/services/payment.service';
+import { markOutcomeSeen } from '@/shared/utils/paymentOutcome';
+import { updateProject } from '@/stores/projectStore';
+import { assertProjectCurrent } from '@/stores/projectSync';
 
 import {
   type CheckoutNotice,
@@ -24,13 +28,15 @@ export interface OrderPlacement {
   clearNotice: () => void;
 }
 
-export function usePlaceOrder(): OrderPlacement {
+export function usePlaceOrder(project: Project, cart: Cart): OrderPlacement {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   /** By request body. A key lasts until its response arrives, so a repeat creates no second order. */
   const idempotencyKeys = useRef(new Map<string, string>());
 
   async function createAndPayOrder(request: OrderRequest): Promise<OrderResponse> {
+    updateProject(project.id, (current) => recordPlannedQuantities(current, cart));
+    // Another device may have paid for these lines since they were quoted.
+    await assertProjectCurrent(recordPlannedQuantities(project, cart));
     const body = JSON.stringify(request);
     const idempotencyKey = idempotencyKeys.current.get(body) ?? createId();
     idempotencyKeys.current.set(body, idempotencyKey);
@@ -43,25 +49,17 @@ export function usePlaceOrder(): OrderPlacement {
     return collectPayment(order).catch(() => order);
   }
 
-  async function refreshQuote(error: Error): Promise<void> {
-    if (error instanceof ApiError && error.isTransient) return;
-    await queryClient.invalidateQueries({ queryKey: queryKeys.orders });
-  }
-
-  function openUnlessFailed(order: OrderResponse): void {
+  function showOutcome(order: OrderResponse): void {
+    void markOutcomeSeen(order);
     if (order.status === 'failed') return;
     navigation.dispatch(StackActions.replace('OrderDetail', { orderId: order.id }));
   }
 
-  const { mutate, reset, isPending, error, data } = useMutation({
-    mutationFn: createAndPayOrder,
-    onSuccess: applyPaymentOutcome,
-    onError: refreshQuote,
-  });
+  const { mutate, reset, isPending, error, data } = usePaymentMutation(createAndPayOrder);
   const paymentNotice = data?.status === 'failed' ? describeFailedPayment(data) : null;
 
   return {
-    placeOrder: (request) => mutate(request, { onSuccess: openUnlessFailed }),
+    placeOrder: (request) => mutate(request, { onSuccess: showOutcome }),
     isPaying: isPending,
     notice: error ? describeCheckoutError(error) : paymentNotice,
     clearNotice: reset,

@@ -1,9 +1,15 @@
-import { screen } from '@testing-library/react-native';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 
 import { ApiError } from '@/lib/apiError';
+import { queryClient } from '@/lib/queryClient';
+import { queryKeys } from '@/lib/queryKeys';
 import * as orderService from '@/shared/services/order.service';
-import { refetchProjects } from '@/stores/projectSync';
+import { updateProject } from '@/stores/projectStore';
+import { assertProjectCurrent, refetchProjects } from '@/stores/projectSync';
+import { ProjectSyncError } from '@/stores/sync/projectSyncError';
+import { getStoredProject, OTHER_USER, seedSession } from '@/stores/testing/seedStores';
 import {
   buildFailedOrder,
   buildOrder,
@@ -11,11 +17,11 @@ import {
   buildQuote,
   TEST_ADDRESS,
 } from '@/testing/buildOrder';
-import { pressButton } from '@/testing/interactions';
+import { advanceTime, pressButton } from '@/testing/interactions';
 
 import { renderReviewStep } from '../testing/checkoutSteps';
 
-jest.mock('expo-linking', () => ({ createURL: (path: string) => `vanloom://${path}` }));
+jest.mock('expo-linking');
 jest.mock('expo-web-browser');
 jest.mock('@/shared/services/order.service');
 jest.mock('@/stores/projectSync');
@@ -42,6 +48,7 @@ beforeEach(async () => {
   service.chargeOrder.mockResolvedValue(buildOrder());
   service.cancelOrder.mockResolvedValue(buildFailedOrder('cancelled'));
   service.fetchOrder.mockResolvedValue(buildOrder());
+  jest.mocked(getLinkingURL).mockReturnValue(null);
   mockCardPage('submitted');
   await renderReviewStep();
 });
@@ -54,6 +61,15 @@ test('orders at the displayed total, to the entered address', async () => {
     expect.objectContaining({ expectedTotalPence: 120, address: TEST_ADDRESS }),
     expect.any(String),
   );
+});
+
+test('records the planned quantity of an edited line when ordering', async () => {
+  const cartOverrides = [{ sku: 'ASS000100000', qty: 1, added: true, plannedQty: 3 }];
+  act(() => updateProject('project-1', (project) => ({ ...project, cartOverrides })));
+
+  await pressButton('Pay £1.20');
+
+  expect(getStoredProject('project-1').cartOverrides).toMatchObject([{ plannedQty: 0 }]);
 });
 
 test('reports a declined card', async () => {
@@ -71,6 +87,58 @@ test('does not charge when the card page is cancelled', async () => {
   await screen.findByText('Payment cancelled');
 
   expect(service.chargeOrder).not.toHaveBeenCalled();
+});
+
+describe('when the card page is dismissed', () => {
+  beforeEach(async () => {
+    jest.mocked(openAuthSessionAsync).mockResolvedValue({ type: WebBrowserResultType.DISMISS });
+    await pressButton('Pay £1.20');
+  });
+
+  test('cancels the order', async () => {
+    await advanceTime(1000);
+
+    expect(await screen.findByText('Payment cancelled')).toBeOnTheScreen();
+  });
+
+  test('charges the order if the return link follows', async () => {
+    jest.mocked(getLinkingURL).mockReturnValue('vanloom://payment-return?result=submitted');
+
+    await advanceTime(1000);
+
+    expect(await screen.findByText('Order confirmed')).toBeOnTheScreen();
+  });
+});
+
+test('opens one card page after a double tap', async () => {
+  const button = screen.getByRole('button', { name: 'Pay £1.20' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await screen.findByText('Order confirmed');
+
+  expect(openAuthSessionAsync).toHaveBeenCalledTimes(1);
+});
+
+test('creates no order when another device has paid since the quote', async () => {
+  jest.mocked(assertProjectCurrent).mockRejectedValueOnce(new ProjectSyncError('ordersChanged'));
+
+  await pressButton('Pay £1.20');
+  await screen.findByText(/has just been paid/);
+
+  expect(service.createOrder).not.toHaveBeenCalled();
+});
+
+test('does not cache an order whose charge ends after an account switch', async () => {
+  service.chargeOrder.mockReturnValue(
+    new Promise((resolve) => setTimeout(resolve, 1000, buildOrder())),
+  );
+  await pressButton('Pay £1.20');
+
+  act(() => seedSession(OTHER_USER));
+  await advanceTime(1000);
+
+  expect(queryClient.getQueryData(queryKeys.order('order-1'))).toBeUndefined();
 });
 
 test('shows the paid order when a cancellation arrives after the charge started', async () => {

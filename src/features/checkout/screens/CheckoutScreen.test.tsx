@@ -6,7 +6,7 @@ import { ApiError } from '@/lib/apiError';
 import { fetchOrderPage, fetchQuote } from '@/shared/services/order.service';
 import { updateProject } from '@/stores/projectStore';
 import { syncProject } from '@/stores/projectSync';
-import { seedProjects, seedSession } from '@/stores/testing/seedStores';
+import { OTHER_USER, seedProjects, seedSession } from '@/stores/testing/seedStores';
 import { buildOrder, buildQuote } from '@/testing/buildOrder';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
@@ -93,7 +93,7 @@ describe('delivery', () => {
     await renderCheckout();
     await fillField('House and street', '12 Harbour Road');
 
-    act(() => seedSession({ id: 'user-2', email: 'alex@example.com' }));
+    act(() => seedSession(OTHER_USER));
 
     expect(await screen.findByLabelText('House and street')).toHaveDisplayValue('');
   });

@@ -48,7 +48,7 @@ const NOTICES_BY_ERROR_CODE = new Map<string, CheckoutNotice>(
 /** Describes a failure to price or create an order, before any charge. */
 export function describeCheckoutError(error: Error): CheckoutNotice {
   if (error instanceof ProjectSyncError) {
-    return { tone: 'error', title: 'We couldn’t price your order', message: error.userMessage };
+    return { tone: 'error', title: 'We can’t take this order yet', message: error.userMessage };
   }
   const knownNotice = error instanceof ApiError && NOTICES_BY_ERROR_CODE.get(error.code);
   if (knownNotice) return knownNotice;

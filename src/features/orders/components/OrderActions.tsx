@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import type { OrderResponse } from '@/lib/generated/api';
 import { Button } from '@/shared/components/Button';
+import { isPaidFor } from '@/shared/utils/orderStatus';
 import { useProject } from '@/stores/projectStore';
 
-import { isPaidFor } from '../utils/orderStatus';
 import { PendingPaymentActions } from './PendingPaymentActions';
 
 export function OrderActions({ order }: { order: OrderResponse }): ReactElement | null {

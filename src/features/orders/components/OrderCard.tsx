@@ -7,15 +7,14 @@ import type { OrderResponse } from '@/lib/generated/api';
 import { layout, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Badge } from '@/shared/components/Badge';
+import { IconTile } from '@/shared/components/IconTile';
 import { ListCard } from '@/shared/components/ListCard';
-import { ListRow } from '@/shared/components/ListRow';
 import { PressableScale } from '@/shared/components/PressableScale';
 import { ProductImage } from '@/shared/components/ProductImage';
 import { useCatalogue } from '@/shared/hooks/useCatalogue';
 import { formatDate } from '@/shared/utils/formatDate';
+import { getStatusDisplay } from '@/shared/utils/orderStatus';
 import { KIT_NAMES } from '@/shared/utils/orderText';
-
-import { getStatusDisplay } from '../utils/orderStatus';
 
 const MAX_THUMBNAIL_COUNT = 3;
 const THUMBNAIL_SIZE = 32;
@@ -37,13 +36,22 @@ export function OrderCard({ order }: { order: OrderResponse }): ReactElement {
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
     >
       <ListCard>
-        <ListRow
-          icon={icon}
-          iconTone={tone}
-          title={order.projectName}
-          subtitle={`${order.number} · ${formatDate(order.createdAt)}`}
-          trailing={<Badge label={badge} tone={tone} />}
-        />
+        <View style={styles.heading}>
+          <IconTile icon={icon} tone={tone} />
+          <View style={layout.fill}>
+            <View style={styles.title}>
+              <View style={layout.fill}>
+                <AppText variant="bodyStrong" numberOfLines={1}>
+                  {order.projectName}
+                </AppText>
+              </View>
+              <Badge label={badge} tone={tone} />
+            </View>
+            <AppText variant="caption" color="muted">
+              {order.number} · {formatDate(order.createdAt)}
+            </AppText>
+          </View>
+        </View>
         <View style={styles.contents}>
           <View style={styles.thumbnails}>
             {order.lines.slice(0, MAX_THUMBNAIL_COUNT).map(({ sku }) => (
@@ -68,6 +76,8 @@ export function OrderCard({ order }: { order: OrderResponse }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  heading: { ...layout.row, paddingVertical: spacing.md },
+  title: { ...layout.row, gap: spacing.sm },
   contents: { ...layout.row, gap: spacing.xs, paddingVertical: spacing.md },
   thumbnails: { flexDirection: 'row', gap: spacing.xs },
 });

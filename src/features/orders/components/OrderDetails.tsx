@@ -6,9 +6,9 @@ import { ListRow } from '@/shared/components/ListRow';
 import { OrderSummaryCard } from '@/shared/components/OrderSummaryCard';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
+import { getStatusDisplay } from '@/shared/utils/orderStatus';
 
 import { useOrder } from '../hooks/useOrder';
-import { getStatusDisplay } from '../utils/orderStatus';
 import { OrderActions } from './OrderActions';
 import { OrderQueryStatus } from './OrderQueryStatus';
 import { OrderStatusCard } from './OrderStatusCard';

@@ -7,26 +7,30 @@ import { AppText } from '@/shared/components/AppText';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { IconTile } from '@/shared/components/IconTile';
+import { useChangeAnnouncement } from '@/shared/hooks/useChangeAnnouncement';
+import { getStatusDisplay, isAwaitingCharge, isPaidFor } from '@/shared/utils/orderStatus';
 
-import { getStatusDisplay, isAwaitingCharge, isPaidFor } from '../utils/orderStatus';
 import { OrderTimeline } from './OrderTimeline';
 import { TrackingReference } from './TrackingReference';
 
 export function OrderStatusCard({ order }: { order: OrderResponse }): ReactElement {
   const { headline, badge, tone, icon, explanation } = getStatusDisplay(order);
+  useChangeAnnouncement(headline);
 
   return (
     <Card variant={isPaidFor(order) ? 'highlighted' : 'default'}>
       <View style={layout.row}>
         <IconTile icon={icon} tone={isPaidFor(order) ? 'solid' : tone} />
         <View style={layout.fill}>
-          <AppText role="heading" aria-live="polite" variant="figure">
+          <AppText role="heading" variant="figure">
             {headline}
           </AppText>
           <View style={layout.row}>
-            <AppText variant="caption" color="muted" numberOfLines={2} style={layout.fill}>
-              {order.projectName}
-            </AppText>
+            <View style={layout.fill}>
+              <AppText variant="caption" color="muted" numberOfLines={1}>
+                {order.projectName}
+              </AppText>
+            </View>
             {isAwaitingCharge(order) ? (
               <ActivityIndicator aria-label="Waiting for the bank" color={colors.text} />
             ) : (

@@ -1,23 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { OrderResponse } from '@/lib/generated/api';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
+import { usePaymentMutation } from '@/shared/hooks/usePaymentMutation';
 import { cancelPayment, collectPayment } from '@/shared/services/payment.service';
-import { applyPaymentOutcome } from '@/shared/utils/paymentOutcome';
 
 export function PendingPaymentActions({ order }: { order: OrderResponse }): ReactElement {
   const isOnline = useIsOnline();
-  const payment = useMutation({
-    mutationFn: () => collectPayment(order),
-    onSuccess: applyPaymentOutcome,
-  });
-  const cancellation = useMutation({
-    mutationFn: () => cancelPayment(order),
-    onSuccess: applyPaymentOutcome,
-  });
+  const payment = usePaymentMutation(() => collectPayment(order));
+  const cancellation = usePaymentMutation(() => cancelPayment(order));
 
   return (
     <>

@@ -58,7 +58,7 @@ describe('signed in', () => {
     fireEvent(await screen.findByText(/VL-10483/), 'endReached');
     await screen.findByText(/VL-10482/);
 
-    expect(fetchOrderPage).toHaveBeenLastCalledWith({ cursor: 7 });
+    expect(fetchOrderPage).toHaveBeenLastCalledWith({ cursor: 7, limit: 30 });
   });
 
   test('opens an order', async () => {

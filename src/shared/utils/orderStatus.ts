@@ -1,7 +1,10 @@
 import type { OrderResponse, OrderStatus } from '@/lib/generated/api';
 import type { Tone } from '@/lib/theme';
-import type { IconName } from '@/shared/components/Icon';
-import { getFailureTitle, PAYMENT_FAILURE_MESSAGE } from '@/shared/utils/orderText';
+
+import type { IconName } from '../components/Icon';
+import { getFailureTitle, PAYMENT_FAILURE_MESSAGE } from './orderText';
+
+const CHARGE_POLL_INTERVAL_MS = 3000;
 
 interface StatusDisplay {
   headline: string;
@@ -77,6 +80,11 @@ export function getStatusDisplay(order: OrderResponse): StatusDisplay {
 
 export function isAwaitingCharge({ status, isCharging }: OrderResponse): boolean {
   return status === 'pending' && isCharging;
+}
+
+/** An order is polled while its charge is unconfirmed. Later changes arrive as server events. */
+export function getPollIntervalMs(order: OrderResponse | null | undefined): number | false {
+  return order && isAwaitingCharge(order) ? CHARGE_POLL_INTERVAL_MS : false;
 }
 
 /** True from payment until a refund. */
