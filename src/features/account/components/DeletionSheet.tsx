@@ -8,6 +8,7 @@ import { Button } from '@/shared/components/Button';
 import { ListCard } from '@/shared/components/ListCard';
 import { ListRow } from '@/shared/components/ListRow';
 import { Sheet } from '@/shared/components/Sheet';
+import { useIsShortWindow } from '@/shared/hooks/useIsShortWindow';
 import { showToast } from '@/shared/utils/toast';
 import { eraseLocalAccount } from '@/stores/sessionActions';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -22,6 +23,7 @@ interface DeletionSheetProps {
 export function DeletionSheet({ visible, onClose }: DeletionSheetProps): ReactElement {
   const services = useServices();
   const isSignedIn = useSessionStore((state) => state.user !== null);
+  const isShortWindow = useIsShortWindow();
   const deletion = useMutation({
     mutationFn: () => requestAccountDeletion(),
     onSuccess: async () => {
@@ -59,12 +61,15 @@ export function DeletionSheet({ visible, onClose }: DeletionSheetProps): ReactEl
             loading={deletion.isPending}
             onPress={deletion.mutate}
           />
-          <Button
-            label="Cancel"
-            variant="secondary"
-            disabled={deletion.isPending}
-            onPress={handleClose}
-          />
+          {/* On a short screen this would cover what is kept. The sheet has its own close button. */}
+          {!isShortWindow && (
+            <Button
+              label="Cancel"
+              variant="secondary"
+              disabled={deletion.isPending}
+              onPress={handleClose}
+            />
+          )}
         </>
       }
     >

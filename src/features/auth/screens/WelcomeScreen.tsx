@@ -6,6 +6,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Logo } from '@/shared/components/Logo';
 import { Screen } from '@/shared/components/Screen';
 import { VanScene } from '@/shared/components/VanScene';
+import { useIsShortWindow } from '@/shared/hooks/useIsShortWindow';
 
 import { EmailForm } from '../components/EmailForm';
 import { GuestButton } from '../components/GuestButton';
@@ -15,6 +16,7 @@ const MIN_HERO_HEIGHT_RATIO = 0.58;
 
 export function WelcomeScreen(): ReactElement {
   const { width } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Screen contentStyle={styles.content}>
@@ -28,7 +30,7 @@ export function WelcomeScreen(): ReactElement {
         <AppText role="heading" variant="heading">
           {'Your van’s electrics,\nworked out.'}
         </AppText>
-        <AppText color="muted">
+        <AppText variant={isShortWindow ? 'caption' : 'body'} color="muted">
           Six questions. The right battery, solar and every cable, sized for how you travel.
         </AppText>
       </View>
