@@ -59,15 +59,15 @@ describe('saving', () => {
     jest.mocked(AsyncStorage.setItem).mockClear();
   });
 
-  it('writes a single edit at once', async () => {
+  it('writes a single edit within 50 ms', async () => {
     renameProject('Edited');
 
-    await advanceTime(0);
+    await advanceTime(50);
 
     expect(await readSavedName()).toBe('Edited');
   });
 
-  it('writes the rest of a burst of edits once', async () => {
+  it('writes a burst of edits once', async () => {
     for (const name of ['First', 'Second', 'Third']) {
       renameProject(name);
       await advanceTime(10);
@@ -75,13 +75,11 @@ describe('saving', () => {
 
     await advanceTime(1000);
 
-    expect(AsyncStorage.setItem).toHaveBeenCalledTimes(2);
+    expect(AsyncStorage.setItem).toHaveBeenCalledTimes(1);
     expect(await readSavedName()).toBe('Third');
   });
 
   it('writes at once when the app leaves the foreground', async () => {
-    renameProject('First');
-    await advanceTime(0);
     renameProject('Edited');
 
     jest
