@@ -8,7 +8,7 @@ import { createId } from '@/lib/createId';
 import type { OrderResponse, OrderRequest } from '@/lib/generated/api';
 import { usePaymentMutation } from '@/shared/hooks/usePaymentMutation';
 import { getPaymentReturnUrl } from '@/shared/services/cardPage.service';
-import { createOrder } from '@/shared/services/order.service';
+import { createOrder, fetchOrder, fetchQuote } from '@/shared/services/order.service';
 import { collectPayment } from '@/shared/services/payment.service';
 import { markOutcomeSeen } from '@/shared/utils/paymentOutcome';
 import { updateProject } from '@/stores/projectStore';
@@ -34,9 +34,13 @@ export function usePlaceOrder(project: Project, cart: Cart): OrderPlacement {
   const idempotencyKeys = useRef(new Map<string, string>());
 
   async function createAndPayOrder(request: OrderRequest): Promise<OrderResponse> {
+    // Another device may have ordered these lines since they were quoted. The pending check comes
+    // first, so that an order that becomes paid between the two checks is still found.
+    const { pendingOrderId } = await fetchQuote(request);
+    if (pendingOrderId) return fetchOrder(pendingOrderId);
     updateProject(project.id, (current) => recordPlannedQuantities(current, cart));
-    // Another device may have paid for these lines since they were quoted.
     await assertProjectCurrent(recordPlannedQuantities(project, cart));
+
     const body = JSON.stringify(request);
     const idempotencyKey = idempotencyKeys.current.get(body) ?? createId();
     idempotencyKeys.current.set(body, idempotencyKey);

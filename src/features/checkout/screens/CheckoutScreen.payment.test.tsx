@@ -129,6 +129,16 @@ test('creates no order when another device has paid since the quote', async () =
   expect(service.createOrder).not.toHaveBeenCalled();
 });
 
+test('opens the order that another device has placed since the quote', async () => {
+  service.fetchQuote.mockResolvedValue(buildQuote({ pendingOrderId: 'order-1' }));
+  service.fetchOrder.mockResolvedValue(buildPendingOrder());
+
+  await pressButton('Pay £1.20');
+  await screen.findByText('Not paid yet');
+
+  expect(service.createOrder).not.toHaveBeenCalled();
+});
+
 test('does not cache an order whose charge ends after an account switch', async () => {
   service.chargeOrder.mockReturnValue(
     new Promise((resolve) => setTimeout(resolve, 1000, buildOrder())),
