@@ -14,7 +14,7 @@ import { CONTENT_WIDTH_PT } from '../page';
 import { renderSvg } from '../renderSvg';
 import { type Sheet, splitSheets } from '../sheets/splitSheets';
 
-const OVERVIEW_HEIGHT_PT = 330;
+const OVERVIEW_HEIGHT_PT = 260;
 const SHEET_MARKER_SIZE_PT = 26;
 const LEGEND_SCALE = 0.6;
 const LEGEND_BOUNDS = { x: 0, y: -10, width: CONTENT_WIDTH_PT / LEGEND_SCALE, height: 20 };

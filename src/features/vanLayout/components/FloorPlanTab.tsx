@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
@@ -9,7 +9,7 @@ import { FLOOR_PLANS } from '@/engine/vanLayout/floorPlan';
 import { moveLayoutPoint } from '@/engine/vanLayout/layoutEdits';
 import { listLayoutPoints } from '@/engine/vanLayout/layoutPoints';
 import { BATTERY_POINT_ID } from '@/engine/vanLayout/layoutPosition';
-import { layout } from '@/lib/theme';
+import { layout, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { usePlan } from '@/shared/hooks/usePlan';
 import { updateProject } from '@/stores/projectStore';
@@ -114,7 +114,7 @@ export function FloorPlanTab({ project, onShowLengths }: FloorPlanTabProps): Rea
           ))}
         </View>
         {hiddenCount > 0 && (
-          <AppText variant="caption" color="muted" align="center">
+          <AppText variant="caption" color="muted" align="center" style={styles.note}>
             {formatCount(hiddenCount, 'more appliance')} will appear as you move these in.
           </AppText>
         )}
@@ -131,3 +131,8 @@ export function FloorPlanTab({ project, onShowLengths }: FloorPlanTabProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Inside the canvas's bottom margin, because the canvas fills the viewport.
+  note: { marginTop: -spacing.xl, pointerEvents: 'none' },
+});
