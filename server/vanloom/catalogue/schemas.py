@@ -29,11 +29,11 @@ class BaseItem(Schema):
     tiers: list[Literal["budget", "premium", "topspec"]]
     unit_price_pence: int
     pack_quantity: int = 1
-    bulk_tiers: list[BulkTier] = []
+    bulk_tiers: list[BulkTier] = Field(default=[])
     stock: int
     weight_kg: float
     image_url: str | None = None
-    required_skus: list[str] = []
+    required_skus: list[str] = Field(default=[])
     unverified_fields: list[str]
     kit_only: bool = False
 
