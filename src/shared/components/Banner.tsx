@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { layout, radii, sizes, spacing, type Tone, tones } from '@/lib/theme';
 
@@ -38,6 +38,14 @@ export function Banner({
   action,
   onDismiss,
 }: BannerProps): ReactElement {
+  const isAlert = tone === 'error' && !onPress;
+
+  // VoiceOver does not announce the `alert` role by itself.
+  useEffect(() => {
+    if (isAlert)
+      AccessibilityInfo.announceForAccessibility(title ? `${title} ${message}` : message);
+  }, [isAlert, title, message]);
+
   const style = [styles.banner, { backgroundColor: tones[tone].background }];
   const content = (
     <View style={styles.content}>
@@ -65,7 +73,7 @@ export function Banner({
     );
   }
   return (
-    <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={style}>
+    <View role={isAlert ? 'alert' : 'status'} style={style}>
       {content}
       {onDismiss && (
         <View style={styles.dismiss}>

@@ -16,6 +16,7 @@ interface ConfirmationSheetProps {
   errorMessage?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  onDismiss?: () => void;
 }
 
 export function ConfirmationSheet({
@@ -29,12 +30,14 @@ export function ConfirmationSheet({
   errorMessage,
   onConfirm,
   onCancel,
+  onDismiss,
 }: ConfirmationSheetProps): ReactElement {
   return (
     <Sheet
       visible={visible}
       title={title}
       onClose={onCancel}
+      onDismiss={onDismiss}
       footer={
         <>
           <Button

@@ -18,6 +18,7 @@ export function DiscardChangesSheet({
       destructive
       onConfirm={guard.discardChanges}
       onCancel={guard.keepEditing}
+      onDismiss={guard.runDeferredAction}
     />
   );
 }

@@ -1,10 +1,14 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { useSheetAction } from './useSheetAction';
+
 export interface DiscardGuard {
   isConfirming: boolean;
   discardChanges: () => void;
   keepEditing: () => void;
+  /** Completes a discard that waits for the sheet to close. */
+  runDeferredAction?: () => void;
   /** Call after a save and before navigating, so that the guard does not ask. */
   allowLeaving: () => void;
 }
@@ -14,6 +18,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const isLeavingAllowed = useRef(false);
+  const { closeAndRun, runDeferredAction } = useSheetAction(() => setPendingAction(null));
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isLeavingAllowed.current) navigation.dispatch(data.action);
@@ -23,10 +28,10 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   return {
     isConfirming: pendingAction !== null,
     discardChanges: () => {
-      setPendingAction(null);
-      if (pendingAction) navigation.dispatch(pendingAction);
+      if (pendingAction) closeAndRun(() => navigation.dispatch(pendingAction));
     },
     keepEditing: () => setPendingAction(null),
+    runDeferredAction,
     allowLeaving: () => {
       isLeavingAllowed.current = true;
     },

@@ -18,6 +18,7 @@ import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
 import { SectionLabel } from '@/shared/components/SectionLabel';
 import { ToggleRow } from '@/shared/components/ToggleRow';
+import { useChangeAnnouncement } from '@/shared/hooks/useChangeAnnouncement';
 import { usePlan } from '@/shared/hooks/usePlan';
 
 import { ConditionChips } from '../components/ConditionChips';
@@ -31,6 +32,7 @@ export function ForecastScreen({ project }: { project: Project }): ReactElement 
   const forecast = forecastTrip(project, plan, conditions);
   const dailyUse = calculateDailyUse(plan, conditions);
   const drivingNeed = describeDrivingNeed(plan, conditions);
+  useChangeAnnouncement(`${forecast.headline} ${forecast.detail}`);
 
   function changeConditions(changes: Partial<TripConditions>): void {
     setConditions({ ...conditions, ...changes });
@@ -39,7 +41,7 @@ export function ForecastScreen({ project }: { project: Project }): ReactElement 
   return (
     <Screen header={<ScreenHeader title="Will it last?" />}>
       <ConditionChips conditions={conditions} onChange={changeConditions} />
-      <View accessible role="status" aria-live="polite">
+      <View accessible role="status">
         <AppText variant="hero">{forecast.headline}</AppText>
         <AppText color="muted">{forecast.detail}</AppText>
       </View>

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
@@ -32,11 +32,6 @@ export function NotSureHelp({
 }: NotSureHelpProps): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsVisible(true);
-  }
-
   function applyTypicalValue(): void {
     setIsVisible(false);
     onUseTypicalValue();
@@ -49,7 +44,7 @@ export function NotSureHelp({
         icon="help-circle-outline"
         variant="secondary"
         size="compact"
-        onPress={openSheet}
+        onPress={() => setIsVisible(true)}
         style={styles.button}
       />
       <Sheet

@@ -9,6 +9,7 @@ import {
   type QuizValues,
   quizValuesSchema,
 } from '@/shared/utils/quizDraft.schema';
+import { textInputSchema } from '@/shared/utils/textInput.schema';
 
 const { shape } = quizValuesSchema;
 const MAX_MODEL_LENGTH = LIMITS.vanModelLength.max;
@@ -16,9 +17,7 @@ const MAX_MODEL_LENGTH = LIMITS.vanModelLength.max;
 /** Each schema validates one step's fields and strips the others. */
 export const STEP_SCHEMAS = {
   van: z.object({
-    vanModel: shape.vanModel
-      .trim()
-      .max(MAX_MODEL_LENGTH, `Use ${MAX_MODEL_LENGTH} characters or fewer`),
+    vanModel: textInputSchema.max(MAX_MODEL_LENGTH, `Use ${MAX_MODEL_LENGTH} characters or fewer`),
     wheelbase: shape.wheelbase,
     roofAreaM2: createNumberInputSchema({
       range: LIMITS.roofAreaM2,
