@@ -68,7 +68,7 @@ test('a part added by search appears with its typed quantity', async ({ page }) 
   await page.getByLabel('Search parts').fill('blade 10 amp');
   await getButton(page, 'Add ATOF blade fuse 10A').click();
   await getButton(page, /^Done/).click();
-  await getButton(page, /^ATOF blade fuse 10A/).click();
+  await getButton(page, /^10 A fuse/).click();
   await page.getByRole('textbox', { name: 'Quantity' }).fill('20');
   await getButton(page, /^Save/).click();
 

@@ -59,6 +59,7 @@ export const typography = {
   body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
+  footnote: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
   small: { fontSize: 11, lineHeight: 14, fontWeight: '700' },
   label: {
     fontSize: 11,

@@ -41,7 +41,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', flexShrink: 1, minHeight: sizes.touchTarget },
+  target: {
+    justifyContent: 'center',
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -31,13 +31,14 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
-  const defaultIllustration = useIsShortWindow() ? <VanIllustration width="90%" /> : <VanScene />;
+  const isShortWindow = useIsShortWindow();
+  const defaultIllustration = isShortWindow ? <VanIllustration width="90%" /> : <VanScene />;
   const ringColor = tones[iconTone === 'solid' ? 'accent' : iconTone].background;
 
   return (
     <View style={styles.container}>
       {icon ? (
-        <View style={[styles.ring, { borderColor: ringColor }]}>
+        <View style={[styles.ring, isShortWindow && styles.smallRing, { borderColor: ringColor }]}>
           <IconTile icon={icon} tone={iconTone} size="large" />
         </View>
       ) : (
@@ -76,5 +77,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
     ...shadows.card,
   },
+  smallRing: { padding: spacing.md, borderWidth: spacing.sm },
   group: { width: '100%', maxWidth: 330, gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { layout, spacing } from '@/lib/theme';
 
@@ -7,9 +7,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile, type IconTileTone } from './IconTile';
 import { PressableScale } from './PressableScale';
-
-/** With less width than this left for the text, `trailing` wraps below it. */
-const MIN_TEXT_WIDTH = 96;
+import { TextColumn } from './TextColumn';
 
 interface ListRowProps {
   title: string;
@@ -35,12 +33,11 @@ export function ListRow({
   destructive = false,
   showChevron = true,
 }: ListRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={destructive ? 'error' : iconTone} /> : leading}
       <View style={styles.body}>
-        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <TextColumn>
           <AppText variant="bodyStrong" color={destructive ? 'error' : 'primary'}>
             {title}
           </AppText>
@@ -49,7 +46,7 @@ export function ListRow({
               {subtitle}
             </AppText>
           ) : null}
-        </View>
+        </TextColumn>
         {trailing}
       </View>
     </>
@@ -69,5 +66,4 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { ...layout.row, minHeight: 60, paddingVertical: spacing.sm + spacing.xxs },
   body: { ...layout.rowBetween, flex: 1, columnGap: spacing.sm, rowGap: spacing.xs },
-  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import type { CatalogueItem } from '@/lib/generated/api';
 import { layout, spacing } from '@/lib/theme';
 
 import { useCatalogue } from '../hooks/useCatalogue';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { ProductImage } from './ProductImage';
@@ -21,10 +22,11 @@ interface ProductCardProps {
 export function ProductCard({ item, caption, children }: ProductCardProps): ReactElement {
   // Another brand's part has no real maker or part number.
   const isInCatalogue = useCatalogue().itemsBySku.has(item.sku);
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <Card style={layout.row}>
-      <ProductImage item={item} size={IMAGE_SIZE} />
+      <ProductImage item={item} size={isNarrowWindow ? undefined : IMAGE_SIZE} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{item.name}</AppText>
         <AppText variant="caption" color="secondary">

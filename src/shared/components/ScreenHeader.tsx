@@ -11,7 +11,7 @@ interface ScreenHeaderProps {
   title: string;
   /** `stack` has a Back button, `modal` a Close button, and `large` heads a tab. */
   variant?: 'stack' | 'modal' | 'large';
-  /** An element below the title. */
+  /** Text or an element below the title. */
   subtitle?: ReactNode;
   trailing?: ReactNode;
   /** Replaces `navigation.goBack`. */
@@ -27,6 +27,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   const isLarge = variant === 'large';
+  const align = isLarge ? 'left' : 'center';
 
   return (
     <View style={[styles.header, isLarge && styles.large]}>
@@ -41,13 +42,19 @@ export function ScreenHeader({
         <AppText
           role="heading"
           variant={isLarge ? 'heading' : 'title'}
-          align={isLarge ? 'left' : 'center'}
+          align={align}
           numberOfLines={2}
           style={styles.title}
         >
           {title}
         </AppText>
-        {subtitle}
+        {typeof subtitle === 'string' ? (
+          <AppText variant="caption" color="muted" align={align}>
+            {subtitle}
+          </AppText>
+        ) : (
+          subtitle
+        )}
       </View>
       <View style={styles.trailing}>{trailing}</View>
     </View>

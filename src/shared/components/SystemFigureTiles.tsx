@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { SelectedSystem } from '@/engine/components/selectedSystem.types';
-import { layout, sizes, spacing } from '@/lib/theme';
+import { layout, spacing } from '@/lib/theme';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { listSystemFigures } from '../utils/systemFigures';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -13,7 +14,8 @@ import { SystemFigureText } from './SystemFigureText';
 const MIN_TILE_WIDTH = 84;
 
 export function SystemFigureTiles({ system }: { system: SelectedSystem }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View style={layout.wrap}>
@@ -25,10 +27,7 @@ export function SystemFigureTiles({ system }: { system: SelectedSystem }): React
         >
           <Icon name={figure.icon} />
           <View>
-            <SystemFigureText
-              figure={figure}
-              variant={width / fontScale < sizes.regularWidth ? 'title' : 'figure'}
-            />
+            <SystemFigureText figure={figure} variant={isNarrowWindow ? 'title' : 'figure'} />
             <AppText variant="caption" color="muted">
               {figure.name}
             </AppText>

@@ -5,10 +5,12 @@ import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { ProductImage } from '@/shared/components/ProductImage';
+import { formatItemName } from '@/shared/utils/formatItemName';
 
 import { changeLineQuantity } from '../utils/cartActions';
 import type { CartEntry } from '../utils/cartSections';
 import { describeProtection } from '../utils/cartText';
+import { describeItemType } from '../utils/describeItemType';
 import { PayableLineRow } from './PayableLineRow';
 
 interface CartEntryRowProps {
@@ -21,6 +23,7 @@ export function CartEntryRow({
   entry: { status, line },
 }: CartEntryRowProps): ReactElement {
   const { item, plannedQty, orderedQty } = line;
+  const missingQty = plannedQty - orderedQty;
   const image = <ProductImage item={item} size={sizes.touchTarget} />;
 
   switch (status) {
@@ -30,7 +33,8 @@ export function CartEntryRow({
       return (
         <ListRow
           leading={image}
-          title={`${orderedQty} × ${item.name}`}
+          title={describeItemType(item)}
+          subtitle={formatItemName({ item, qty: orderedQty })}
           trailing={<Badge label="Paid" tone="success" icon="checkmark" />}
         />
       );
@@ -38,15 +42,15 @@ export function CartEntryRow({
       return (
         <ListRow
           leading={image}
-          title={item.name}
-          subtitle={describeProtection(line) ?? `Your plan needs ${plannedQty}.`}
+          title={describeItemType(item)}
+          subtitle={describeProtection(line) ?? formatItemName({ item, qty: missingQty })}
           trailing={
             <Button
               label="Put back"
               aria-label={`Put back ${item.name}`}
               variant="secondary"
               size="compact"
-              onPress={() => changeLineQuantity(projectId, line, plannedQty - orderedQty)}
+              onPress={() => changeLineQuantity(projectId, line, missingQty)}
             />
           }
         />

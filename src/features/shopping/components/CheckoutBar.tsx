@@ -9,6 +9,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Banner } from '@/shared/components/Banner';
 import { BottomBar } from '@/shared/components/BottomBar';
 import { Button } from '@/shared/components/Button';
+import { useChangeAnnouncement } from '@/shared/hooks/useChangeAnnouncement';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
 import { OFFLINE_ORDERING_MESSAGE } from '@/shared/utils/offlineMessage';
 
@@ -22,6 +23,8 @@ export function CheckoutBar({ projectId, totalPence, breakdown }: CheckoutBarPro
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [wasRefused, setWasRefused] = useState(false);
+  const totalLabel = `Total ${formatPence(totalPence)}`;
+  useChangeAnnouncement(totalLabel);
 
   function openCheckout(): void {
     setWasRefused(!isOnline);
@@ -32,13 +35,7 @@ export function CheckoutBar({ projectId, totalPence, breakdown }: CheckoutBarPro
     <BottomBar rounded>
       <View>
         {breakdown}
-        <View
-          accessible
-          role="status"
-          aria-live="polite"
-          aria-label={`Total ${formatPence(totalPence)}`}
-          style={layout.rowBetween}
-        >
+        <View accessible role="status" aria-label={totalLabel} style={layout.rowBetween}>
           <AppText variant="title">{breakdown ? 'Total' : 'Total with VAT'}</AppText>
           <AnimatedNumber variant="figure" value={totalPence} format={formatPence} />
         </View>

@@ -1,25 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatNumber } from '@/engine/format';
+import { formatPence } from '@/engine/format';
 import type { CartLine } from '@/engine/pricing/cart.types';
-import { spacing } from '@/lib/theme';
+import { layout, spacing } from '@/lib/theme';
+import { AppText } from '@/shared/components/AppText';
 import { Badge } from '@/shared/components/Badge';
 import { StockBadge } from '@/shared/components/StockBadge';
 
 import { formatBulkTier } from '../utils/cartText';
 
 export function LineBadges({ line }: { line: CartLine }): ReactElement {
-  const { item, qty, plannedQty, orderedQty, bulkTier, nextBulkTier } = line;
+  const { item, qty, plannedQty, orderedQty, bulkTier, discountPence } = line;
 
   return (
     <View style={styles.badges}>
-      {bulkTier && <Badge label={formatBulkTier(bulkTier)} tone="success" />}
-      {nextBulkTier && (
-        <Badge
-          label={`Add ${nextBulkTier.minQty - qty} for ${formatNumber(nextBulkTier.pct, 2)}% off`}
-          tone="neutral"
-        />
+      {bulkTier && (
+        <>
+          <Badge label={formatBulkTier(bulkTier)} tone="success" />
+          <AppText variant="small" color="success">
+            Saves {formatPence(discountPence)}
+          </AppText>
+        </>
       )}
       <StockBadge stock={item.stock} qty={qty} />
       {orderedQty > 0 && <Badge label={`${orderedQty} already ordered`} tone="info" />}
@@ -32,5 +34,5 @@ export function LineBadges({ line }: { line: CartLine }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  badges: { ...layout.wrap, alignItems: 'center', rowGap: spacing.xs },
 });

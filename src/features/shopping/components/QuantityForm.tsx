@@ -20,6 +20,7 @@ import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 import { quantityFormSchema } from '../schemas/quantityForm.schema';
 import { changeLineQuantity } from '../utils/cartActions';
 import { formatUnitPrice } from '../utils/cartText';
+import { describeItemType } from '../utils/describeItemType';
 import { BulkPrices } from './BulkPrices';
 
 export function QuantityForm({
@@ -54,7 +55,14 @@ export function QuantityForm({
 
   return (
     <Screen
-      header={<ScreenHeader variant="modal" title="How many?" trailing={removeButton} />}
+      header={
+        <ScreenHeader
+          variant="modal"
+          title="How many?"
+          subtitle={describeItemType(item)}
+          trailing={removeButton}
+        />
+      }
       footer={
         <BottomBar>
           <Button

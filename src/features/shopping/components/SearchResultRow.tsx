@@ -8,9 +8,11 @@ import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { ProductImage } from '@/shared/components/ProductImage';
 import { StockBadge } from '@/shared/components/StockBadge';
+import { TextColumn } from '@/shared/components/TextColumn';
 
 import { addLine } from '../utils/cartActions';
 import { formatUnitPrice } from '../utils/cartText';
+import { describeItemType } from '../utils/describeItemType';
 import { QuantityStepper } from './QuantityStepper';
 
 interface SearchResultRowProps {
@@ -24,28 +26,35 @@ export function SearchResultRow({ projectId, item, line }: SearchResultRowProps)
   return (
     <View style={styles.row}>
       <ProductImage item={item} size={sizes.touchTarget} />
-      <View style={styles.texts}>
+      <View style={layout.fill}>
         <AppText variant="bodyStrong">{item.name}</AppText>
-        <AppText variant="caption" color="muted">
-          {formatUnitPrice(item)}
-        </AppText>
+        <View style={styles.details}>
+          <TextColumn>
+            <AppText variant="caption" color="muted">
+              {describeItemType(item)}
+            </AppText>
+            <AppText variant="captionStrong" color="secondary">
+              {formatUnitPrice(item)}
+            </AppText>
+          </TextColumn>
+          {line ? (
+            <QuantityStepper projectId={projectId} line={line} />
+          ) : (
+            <IconButton
+              icon="add"
+              label={`Add ${item.name}`}
+              variant="recessed"
+              onPress={() => addLine(projectId, item.sku)}
+            />
+          )}
+        </View>
         <StockBadge stock={item.stock} qty={line?.qty ?? 1} />
       </View>
-      {line ? (
-        <QuantityStepper projectId={projectId} line={line} />
-      ) : (
-        <IconButton
-          icon="add"
-          label={`Add ${item.name}`}
-          variant="recessed"
-          onPress={() => addLine(projectId, item.sku)}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.row, paddingVertical: spacing.md },
-  texts: { flex: 1, gap: spacing.xxs },
+  row: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  details: { ...layout.rowBetween, columnGap: spacing.xs },
 });

@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressButton } from '@/testing/interactions';
 import { renderProjectScreen } from '@/testing/renderProjectScreen';
 
-jest.useFakeTimers();
-
 describe('AddPartScreen', () => {
   it('adds a part found by search', async () => {
     const { getProject } = await renderProjectScreen('AddPart');

@@ -102,5 +102,5 @@ export function AddPartScreen({ project }: { project: Project }): ReactElement {
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
-  results: { flexGrow: 1, paddingHorizontal: spacing.screen, paddingBottom: spacing.xl },
+  results: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xl },
 });

@@ -6,8 +6,6 @@ import { createSingleLineOverrides } from '@/testing/cartProjects';
 import { fillField, pressButton } from '@/testing/interactions';
 import { renderProjectScreen } from '@/testing/renderProjectScreen';
 
-jest.useFakeTimers();
-
 function renderFuseLine(qty = 4) {
   return renderProjectScreen('CartLine', createSingleLineOverrides(FUSE_SKU, qty), {
     sku: FUSE_SKU,

@@ -8,8 +8,6 @@ import { createPaidOverrides, createSingleLineOverrides } from '@/testing/cartPr
 import { pressButton } from '@/testing/interactions';
 import { renderProjectScreen } from '@/testing/renderProjectScreen';
 
-jest.useFakeTimers();
-
 const ISOLATOR_SKU = 'VBS127010010';
 const RCD_SKU = 'VL-CONSUMER-UNIT-2';
 
@@ -31,6 +29,12 @@ describe('ShoppingListScreen', () => {
 
     expect(screen.getByText('10% off for 10+')).toBeOnTheScreen();
     expect(screen.getByLabelText('Total £3.60')).toBeOnTheScreen();
+  });
+
+  it('shows the amount of a bulk discount', async () => {
+    await renderSingleLine(FUSE_SKU, 20);
+
+    expect(screen.getByText('Saves £0.80')).toBeOnTheScreen();
   });
 
   it('disables the increase button at the quantity limit', async () => {

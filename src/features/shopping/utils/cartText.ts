@@ -12,6 +12,10 @@ export function formatBulkTier({ pct, minQty }: BulkTier): string {
   return `${formatNumber(pct, 2)}% off for ${minQty}+`;
 }
 
+export function describeNextBulkTier({ pct, minQty }: BulkTier, qty: number): string {
+  return `Add ${minQty - qty} for ${formatNumber(pct, 2)}% off`;
+}
+
 /** Returns "It protects …", or null for a part that protects nothing. */
 export function describeProtection({ protects }: CartLine): string | null {
   if (protects.length === 0) return null;

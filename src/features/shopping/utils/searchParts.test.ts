@@ -25,6 +25,10 @@ describe('searchParts', () => {
     expect(searchNames('batteries')).toContain('Lithium NG 12.8V/100Ah');
   });
 
+  it('finds a part by the type shown on the shopping list', () => {
+    expect(searchNames('battery isolator')).toContain('Battery Switch ON/OFF 275A');
+  });
+
   it('omits kit materials', () => {
     expect(searchNames('')).toHaveLength(itemsOnSale.length);
   });

@@ -1,6 +1,7 @@
 import type { CatalogueItem } from '@/lib/generated/api';
 
 import { type Department, DEPARTMENTS, DEPARTMENTS_BY_CATEGORY } from './departments';
+import { describeItemType } from './describeItemType';
 
 const TOKEN = /[a-z]+|\d+(\.\d+)?/g;
 const CAMEL_CASE_BOUNDARY = /([a-z])([A-Z])/g;
@@ -18,15 +19,12 @@ function splitTokens(text: string): string[] {
   return text.toLowerCase().match(TOKEN) ?? [];
 }
 
-function listItemTokens({
-  name,
-  manufacturer,
-  category,
-  ratingValue,
-  unit,
-}: CatalogueItem): string[] {
+function listItemTokens(item: CatalogueItem): string[] {
+  const { name, manufacturer, category, ratingValue, unit } = item;
   const categoryWords = category.replace(CAMEL_CASE_BOUNDARY, '$1 $2');
-  return splitTokens(`${name} ${manufacturer} ${categoryWords} ${ratingValue} ${unit}`);
+  return splitTokens(
+    `${name} ${manufacturer} ${categoryWords} ${describeItemType(item)} ${ratingValue} ${unit}`,
+  );
 }
 
 /** A number matches whole, so that "30" does not find a 300 A fuse. */
