@@ -1,8 +1,11 @@
-import { buildKettle } from '@/engine/testing/buildProject';
+import { LIMITS } from '@/engine/project/limits';
+import { buildKettle, buildProject } from '@/engine/testing/buildProject';
+import { buildRecord } from '@/stores/testing/buildRecord';
 
-import { seedGuestSession } from '../support/auth';
+import { seedGuestSession, signIn } from '../support/auth';
 import { captureScreen } from '../support/captureScreen';
-import { seedProject } from '../support/projects';
+import { API_URL } from '../support/environment';
+import { seedProject, seedRecords } from '../support/projects';
 import { completeQuizSteps } from '../support/quiz';
 import { test } from '../support/test';
 
@@ -59,4 +62,34 @@ test('projects with a long name and large figures', async ({ page }) => {
   await captureScreen(page, 'projects-long-name');
   await page.getByRole('button', { name: /^The Llanfair/ }).click();
   await captureScreen(page, 'projects-hub-long-name');
+});
+
+test('projects during the first download, and offline', async ({ page, context }) => {
+  await signIn(page);
+  await page.route(`${API_URL}/projects`, () => {});
+  await page.goto('/builds');
+  await page.getByLabel('Loading your builds').waitFor();
+  await captureScreen(page, 'projects-loading');
+  await context.setOffline(true);
+  await captureScreen(page, 'projects-offline');
+});
+
+test('projects after a failed first download', async ({ page }) => {
+  await signIn(page);
+  await page.route(`${API_URL}/projects`, (route) => route.abort());
+  await page.goto('/builds');
+  await page.getByText('We can’t load your builds').waitFor();
+  await captureScreen(page, 'projects-error');
+});
+
+test('projects at the limit', async ({ page }) => {
+  await seedRecords(
+    page,
+    Array.from({ length: LIMITS.projectCount.max }, (_, index) =>
+      buildRecord(buildProject({ id: `project-${index}`, name: `Fleet van ${index + 1}` })),
+    ),
+  );
+  await page.goto('/builds');
+  await page.getByRole('button', { name: 'New build' }).click();
+  await captureScreen(page, 'projects-limit');
 });

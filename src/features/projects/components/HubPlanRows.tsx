@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { Diagnostic } from '@/engine/diagnostic.types';
 import { summariseSolarYear } from '@/engine/forecast/solarYear';
 import {
   CLIMATE_LABELS,
@@ -10,10 +9,11 @@ import {
   USAGE_LABELS,
 } from '@/engine/project/labels';
 import type { Project } from '@/engine/project/project.schema';
-import { Badge } from '@/shared/components/Badge';
 import { ListCard } from '@/shared/components/ListCard';
 import { ListRow } from '@/shared/components/ListRow';
 import { usePlan } from '@/shared/hooks/usePlan';
+
+import { DiagnosticsBadge } from './DiagnosticsBadge';
 
 export function HubPlanRows({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
@@ -61,13 +61,4 @@ export function HubPlanRows({ project }: { project: Project }): ReactElement {
       />
     </ListCard>
   );
-}
-
-function DiagnosticsBadge({ diagnostics }: { diagnostics: Diagnostic[] }): ReactElement {
-  const errorCount = diagnostics.filter(({ severity }) => severity === 'error').length;
-  const warningCount = diagnostics.filter(({ severity }) => severity === 'warning').length;
-
-  if (errorCount > 0) return <Badge tone="error" label={`${errorCount} to fix`} />;
-  if (warningCount > 0) return <Badge tone="warning" label={`${warningCount} to check`} />;
-  return <Badge tone="success" label="Checks pass" />;
 }

@@ -20,6 +20,7 @@ import { formatRelativeDate } from '@/shared/utils/formatDate';
 import { listSystemFigures } from '@/shared/utils/systemFigures';
 import type { ProjectRecord } from '@/stores/records/projectRecord.schema';
 
+import { DiagnosticsBadge } from './DiagnosticsBadge';
 import { ProjectVan } from './ProjectVan';
 
 interface ProjectCardProps {
@@ -30,7 +31,8 @@ interface ProjectCardProps {
 export function ProjectCard({ record, onOpenMenu }: ProjectCardProps): ReactElement {
   const navigation = useNavigation();
   const { project } = record;
-  const { system } = usePlan(project);
+  const { system, diagnostics } = usePlan(project);
+  const hasError = diagnostics.some(({ severity }) => severity === 'error');
 
   return (
     <View>
@@ -56,6 +58,7 @@ export function ProjectCard({ record, onOpenMenu }: ProjectCardProps): ReactElem
           <View style={styles.badges}>
             <Badge label={SYSTEM_TIER_LABELS[project.systemTier]} />
             {project.schematicUnlocked && <Badge label="Schematic ready" tone="success" />}
+            {hasError && <DiagnosticsBadge diagnostics={diagnostics} />}
             <ProjectSyncBadge record={record} />
           </View>
           <Divider />

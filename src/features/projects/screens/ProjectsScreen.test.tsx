@@ -1,11 +1,12 @@
+import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { LIMITS } from '@/engine/project/limits';
-import { buildProject } from '@/engine/testing/buildProject';
+import { buildKettle, buildProject } from '@/engine/testing/buildProject';
 import { writeStoredValue } from '@/lib/storage';
 import { QUIZ_DRAFT_KEY } from '@/shared/hooks/useQuizDraft';
 import { PROJECT_LIMIT_MESSAGE } from '@/stores/projectStore';
-import { listStoredProjects, seedProjects } from '@/stores/testing/seedStores';
+import { listStoredProjects, seedProjects, seedSession } from '@/stores/testing/seedStores';
 import { buildQuizDraft } from '@/testing/buildQuizDraft';
 import { pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
@@ -18,6 +19,23 @@ test('opens the quiz from the empty state', async () => {
   await pressButton('Start a plan');
 
   expect(navigation.getCurrentRoute()?.name).toBe('Quiz');
+});
+
+test('does not report an empty account before its first download', async () => {
+  onlineManager.setOnline(false);
+  seedSession();
+
+  await renderApp('Tabs');
+
+  expect(screen.getByText('We can’t load your builds')).toBeOnTheScreen();
+});
+
+test('flags a project that has an error diagnostic', async () => {
+  seedProjects(buildProject({ appliances: [buildKettle({ watts: 5000 })] }));
+
+  await renderApp('Tabs');
+
+  expect(screen.getByText(/^\d+ to fix$/)).toBeOnTheScreen();
 });
 
 describe('with one project', () => {

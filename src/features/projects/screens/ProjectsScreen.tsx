@@ -1,21 +1,19 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import type { Project } from '@/engine/project/project.schema';
 import { layout } from '@/lib/theme';
-import { CardSkeletons } from '@/shared/components/CardSkeletons';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { InterruptedPaymentNotice } from '@/shared/components/InterruptedPaymentNotice';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
 import { StorageNotices } from '@/shared/components/StorageNotices';
 import { SyncStatusLabel } from '@/shared/components/SyncStatusLabel';
-import { useIsAwaitingProjects } from '@/shared/hooks/useIsAwaitingProjects';
-import { useQuizDraft } from '@/shared/hooks/useQuizDraft';
 import { useUnfocusedDebounce } from '@/shared/hooks/useUnfocusedDebounce';
 import { useProjectRecords } from '@/stores/projectStore';
 
 import { NewProjectButton } from '../components/NewProjectButton';
+import { NoProjects } from '../components/NoProjects';
 import { ProjectCard } from '../components/ProjectCard';
 import { ProjectMenu } from '../components/ProjectMenu';
 import { QuizDraftCard } from '../components/QuizDraftCard';
@@ -58,6 +56,7 @@ export function ProjectsScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <StorageNotices />
+            <InterruptedPaymentNotice />
             <QuizDraftCard />
           </>
         }
@@ -65,28 +64,5 @@ export function ProjectsScreen(): ReactElement {
       />
       {menu && <ProjectMenu {...menu} onClose={() => setMenu({ ...menu, visible: false })} />}
     </Screen>
-  );
-}
-
-function NoProjects(): ReactElement {
-  const navigation = useNavigation();
-  const draft = useQuizDraft();
-  const isAwaitingProjects = useIsAwaitingProjects();
-
-  if (isAwaitingProjects) return <CardSkeletons label="Loading your builds" />;
-  if (draft.value) {
-    return (
-      <EmptyState
-        title="Nearly there"
-        message="Finish the questions and your first build will appear here."
-      />
-    );
-  }
-  return (
-    <EmptyState
-      title="No builds yet – start a plan"
-      message="Answer six questions and we’ll size your battery, solar and every cable."
-      action={{ label: 'Start a plan', onPress: () => navigation.navigate('Quiz') }}
-    />
   );
 }

@@ -20,6 +20,14 @@ test('saves the trimmed name', async () => {
   expect(getStoredProject(project.id).name).toBe('Betsy');
 });
 
+test('replaces a pasted line break with a space', async () => {
+  await fillField('Build name', 'Big\r\nBetsy');
+
+  await pressButton('Save');
+
+  expect(getStoredProject(project.id).name).toBe('Big Betsy');
+});
+
 test.each([
   ['   ', 'Enter a name'],
   ['x'.repeat(61), 'Use 60 characters or fewer'],
