@@ -39,6 +39,22 @@ test('results with warnings', async ({ page }) => {
   await captureScreen(page, 'results-warnings');
 });
 
+test('results with a long name and large figures', async ({ page }) => {
+  const name = 'Workshop dust extractor with the extra-long flexible hose 22';
+  await openProjectScreen(page, 'system', {
+    appliances: [buildKettle({ name, watts: 5000, hoursPerDay: 24, qty: 9 })],
+  });
+  await captureScreen(page, 'results-large');
+  await scrollToElement(page, page.getByText('1,200,000 Wh', { exact: true }));
+  await captureScreen(page, 'results-large-totals');
+});
+
+test('results without solar or an inverter', async ({ page }) => {
+  await openProjectScreen(page, 'system', { roofAreaM2: 0 });
+  await scrollToElement(page, getButton(page, /^No solar panels/));
+  await captureScreen(page, 'results-omitted');
+});
+
 test('owned part and its error', async ({ page }) => {
   await openProjectScreen(page, 'system', { appliances: [buildKettle()] });
   await getBatteryCard(page).click();

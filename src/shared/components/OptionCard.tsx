@@ -25,6 +25,8 @@ interface OptionCardProps {
   leading?: ReactNode;
   /** Text beside the title, such as a price. */
   value?: string;
+  /** Non-interactive elements below the description. */
+  badges?: ReactNode;
   disabled?: boolean;
   /** Content below the radio control, which may hold its own buttons. */
   children?: ReactNode;
@@ -39,6 +41,7 @@ export function OptionCard({
   icon,
   leading,
   value,
+  badges,
   disabled = false,
   children,
 }: OptionCardProps): ReactElement {
@@ -72,6 +75,7 @@ export function OptionCard({
               {description}
             </AppText>
           ) : null}
+          {badges ? <View style={styles.badges}>{badges}</View> : null}
         </View>
         {graphic ? <SelectionMark selected={selected} /> : null}
       </PressableScale>
@@ -87,5 +91,6 @@ const styles = StyleSheet.create({
   control: { ...layout.row, padding: PADDING },
   topAligned: { alignItems: 'flex-start' },
   texts: { flex: 1, gap: spacing.xxs },
+  badges: { ...layout.wrap, gap: spacing.xs, paddingTop: spacing.xs },
   details: { gap: spacing.sm, paddingHorizontal: PADDING, paddingBottom: PADDING },
 });

@@ -23,7 +23,7 @@ export function PlanErrorBanner({
     <Banner
       tone="error"
       message={`${formatCount(errorCount, 'problem')} to fix before you build`}
-      onPress={() => navigation.navigate('Results', { projectId })}
+      onPress={() => navigation.navigate('Results', { projectId }, { pop: true })}
     />
   );
 }

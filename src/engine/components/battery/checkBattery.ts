@@ -17,7 +17,7 @@ function describeFault(
     case 'batteryCurrentExceeded': {
       const names = summariseNames(listRunningAppliances(loads).map(({ name }) => name));
       return {
-        message: `With ${names} on you draw ${formatRequirement(loads.dischargeCurrentA, 'A')}, and the battery can supply ${formatAmount(bank.maxDischargeA, 'A', 1)}. It would cut out.`,
+        message: `With ${names} on, you draw ${formatRequirement(loads.dischargeCurrentA, 'A')}, and the battery can supply ${formatAmount(bank.maxDischargeA, 'A', 1)}. It would cut out.`,
         remedy:
           'Fit batteries that supply more current, or use your most powerful appliances only on hookup.',
       };

@@ -160,7 +160,7 @@ describe('a demand above four batteries', () => {
     expect(plan.sizing.batteryAh).toBe(800);
     expect(findDiagnostic(plan, 'batteryCurrentExceeded')).toMatchObject({
       severity: 'error',
-      message: expect.stringContaining('With Kettle and Projector on you draw 408 A'),
+      message: expect.stringContaining('With Kettle and Projector on, you draw 408 A'),
     });
   });
 });

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type CableEnd, getCableEnds } from '@/engine/fitting/cableEnds';
 import { getWireStyle } from '@/engine/schematic/wireStyle';
 import { describeTermination } from '@/engine/wiring/cableText';
 import type { Cable } from '@/engine/wiring/wiring.types';
-import { drawingPalette, spacing } from '@/lib/theme';
+import { drawingPalette, layout, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Badge } from '@/shared/components/Badge';
 import { CableLabel } from '@/shared/components/CableLabel';
 import { Card } from '@/shared/components/Card';
 
 import { TerminationDrawing } from './TerminationDrawing';
+
+/** Above this, two terminal names side by side would break inside a word. */
+const MAX_ROW_FONT_SCALE = 1.3;
 
 function EndText({ end, align }: { end: CableEnd; align: 'left' | 'right' }): ReactElement {
   return (
@@ -36,6 +39,7 @@ function EndText({ end, align }: { end: CableEnd; align: 'left' | 'right' }): Re
 
 /** Draws a cable with its two terminations, above the terminal that each one goes to. */
 export function CableFigure({ cable, summary }: { cable: Cable; summary: string }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { from, to } = getCableEnds(cable);
   const color = drawingPalette.wires[getWireStyle(cable)];
   const insulation = <View style={[styles.insulation, { backgroundColor: color }]} />;
@@ -56,7 +60,7 @@ export function CableFigure({ cable, summary }: { cable: Cable; summary: string 
           </View>
         </View>
       ))}
-      <View style={styles.ends}>
+      <View style={fontScale > MAX_ROW_FONT_SCALE ? layout.stack : styles.ends}>
         <EndText end={from} align="left" />
         <EndText end={to} align="right" />
       </View>

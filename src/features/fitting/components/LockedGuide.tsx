@@ -37,7 +37,7 @@ export function LockedGuide({
     <BottomBar>
       <Button
         label="Go to shopping list"
-        onPress={() => navigation.navigate('ShoppingList', { projectId })}
+        onPress={() => navigation.navigate('ShoppingList', { projectId }, { pop: true })}
       />
     </BottomBar>
   );

@@ -31,7 +31,7 @@ export function ProgressCard({
           {project.name}
         </AppText>
         <View style={styles.figure}>
-          <AnimatedNumber variant="hero" value={completeCount} />
+          <AnimatedNumber variant="hero" tabular={false} value={completeCount} />
           <AppText variant="title" color="secondary">
             of {steps.length} steps done
           </AppText>

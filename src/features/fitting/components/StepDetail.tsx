@@ -11,10 +11,12 @@ import { layout } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Badge } from '@/shared/components/Badge';
 import { Banner } from '@/shared/components/Banner';
-import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { IconTile } from '@/shared/components/IconTile';
+import { ListCard } from '@/shared/components/ListCard';
+import { ListRow } from '@/shared/components/ListRow';
 import { PlanErrorBanner } from '@/shared/components/PlanErrorBanner';
+import { useChangeAnnouncement } from '@/shared/hooks/useChangeAnnouncement';
 
 import { findStepCable } from '../utils/findStepCable';
 import { PHASE_ICONS } from '../utils/phaseIcons';
@@ -52,11 +54,12 @@ export function StepDetail({ project, plan, step, settingsSheet }: StepDetailPro
   const cable = findStepCable(plan, step);
   const runId = cable?.runId;
   const isComplete = isStepComplete(project, step);
+  useChangeAnnouncement(step.title);
 
   return (
     <>
       <PlanErrorBanner projectId={project.id} plan={plan} />
-      <AppText role="heading" variant="figure" aria-live="polite">
+      <AppText role="heading" variant="figure">
         {step.title}
       </AppText>
       {(isComplete || step.needsElectrician) && (
@@ -80,25 +83,25 @@ export function StepDetail({ project, plan, step, settingsSheet }: StepDetailPro
       ) : null}
       <InstructionList instructions={step.instructions} />
       {step.id === SETTINGS_STEP_ID && <SettingsCards sheet={settingsSheet} />}
-      <Button
-        label={diagramCableId ? 'Show in the diagram' : 'Open the diagram'}
-        icon="git-network-outline"
-        variant="secondary"
-        onPress={() =>
-          navigation.navigate('Schematic', {
-            projectId: project.id,
-            cableId: diagramCableId ?? undefined,
-          })
-        }
-      />
-      {runId ? (
-        <Button
-          label="Change the length"
-          icon="resize-outline"
-          variant="secondary"
-          onPress={() => navigation.navigate('CableLength', { projectId: project.id, runId })}
+      <ListCard>
+        <ListRow
+          title={diagramCableId ? 'Show in the diagram' : 'Open the diagram'}
+          icon="git-network-outline"
+          onPress={() =>
+            navigation.navigate('Schematic', {
+              projectId: project.id,
+              cableId: diagramCableId ?? undefined,
+            })
+          }
         />
-      ) : null}
+        {runId ? (
+          <ListRow
+            title="Change the length"
+            icon="resize-outline"
+            onPress={() => navigation.navigate('CableLength', { projectId: project.id, runId })}
+          />
+        ) : null}
+      </ListCard>
       <GlossaryLinks text={step.title} />
     </>
   );

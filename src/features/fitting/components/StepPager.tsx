@@ -6,7 +6,6 @@ import { isStepComplete } from '@/engine/fitting/progress';
 import type { Plan } from '@/engine/plan.types';
 import type { Project } from '@/engine/project/project.schema';
 import { layout } from '@/lib/theme';
-import { AppText } from '@/shared/components/AppText';
 import { BottomBar } from '@/shared/components/BottomBar';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
@@ -48,11 +47,7 @@ export function StepPager({
   const header = (
     <ScreenHeader
       title={`Step ${stepIndex + 1} of ${steps.length}`}
-      subtitle={
-        <AppText variant="caption" color="muted" align="center">
-          {phases.find(({ id }) => id === step.phaseId)?.name}
-        </AppText>
-      }
+      subtitle={phases.find(({ id }) => id === step.phaseId)?.name}
       onBack={() => onOpenStep()}
     />
   );

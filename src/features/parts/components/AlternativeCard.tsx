@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import type { PartAlternative } from '@/engine/alternatives/listAlternatives';
 import { formatPence } from '@/engine/format';
-import { layout } from '@/lib/theme';
 import { Badge } from '@/shared/components/Badge';
 import { Banner } from '@/shared/components/Banner';
 import { OptionCard } from '@/shared/components/OptionCard';
@@ -43,17 +41,18 @@ export function AlternativeCard({
       leading={<ProductImage item={item} />}
       selected={isSelected}
       onPress={onPress}
+      badges={
+        <>
+          {isCurrent ? (
+            <Badge tone="info" label="In your plan" />
+          ) : (
+            <PriceBadge differencePence={priceDifferencePence} />
+          )}
+          {isRecommended && <Badge tone="success" icon="star" label="Recommended" />}
+          <StockBadge stock={item.stock} qty={qty} />
+        </>
+      }
     >
-      {/* Extends the radio's touch area over the badges. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={layout.wrap}>
-        {isCurrent ? (
-          <Badge tone="info" label="In your plan" />
-        ) : (
-          <PriceBadge differencePence={priceDifferencePence} />
-        )}
-        {isRecommended && <Badge tone="success" icon="star" label="Recommended" />}
-        <StockBadge stock={item.stock} qty={qty} />
-      </Pressable>
       {isSelected &&
         diagnostics.map(({ severity, message }) => (
           <Banner key={message} tone={severity} message={message} />

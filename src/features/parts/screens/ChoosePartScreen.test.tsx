@@ -4,8 +4,6 @@ import { buildKettle } from '@/engine/testing/buildProject';
 import { pressButton, pressControl } from '@/testing/interactions';
 import { renderProjectScreen } from '@/testing/renderProjectScreen';
 
-jest.useFakeTimers();
-
 describe('ChoosePartScreen', () => {
   it('preselects the current part', async () => {
     await renderProjectScreen('ChoosePart', {}, { role: 'dcdcCharger' });

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { type Adequacy, listAlternatives } from '@/engine/alternatives/listAlternatives';
+import { MAIN_ROLE_LABELS } from '@/engine/project/labels';
 import type { MainRole } from '@/engine/project/partChoice.schema';
 import type { Project } from '@/engine/project/project.schema';
 import { applyChanges } from '@/engine/project/projectChange';
@@ -47,7 +48,9 @@ export function ChoosePartScreen({
     label,
     members: alternatives.filter((alternative) => alternative.adequacy === adequacy),
   })).filter(({ members }) => members.length > 0);
-  const header = <ScreenHeader variant="modal" title="Choose another" />;
+  const header = (
+    <ScreenHeader variant="modal" title="Choose another" subtitle={MAIN_ROLE_LABELS[role]} />
+  );
 
   function applySelection(): void {
     if (selected && !selected.isCurrent) {

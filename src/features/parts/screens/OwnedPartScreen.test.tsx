@@ -5,8 +5,6 @@ import type { Project } from '@/engine/project/project.schema';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { renderProjectScreen } from '@/testing/renderProjectScreen';
 
-jest.useFakeTimers();
-
 function renderOwnedPart(role: MainRole, overrides: Partial<Project> = {}) {
   return renderProjectScreen('OwnedPart', overrides, { role });
 }

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 
+import { MAIN_ROLE_LABELS } from '@/engine/project/labels';
 import { type MainRole, partChoicesSchema } from '@/engine/project/partChoice.schema';
 import { setOwnedQty } from '@/engine/project/partOwnership';
 import type { Project } from '@/engine/project/project.schema';
@@ -91,7 +92,13 @@ export function OwnedPartScreen({
 
   return (
     <Screen
-      header={<ScreenHeader variant="modal" title="I already have this" />}
+      header={
+        <ScreenHeader
+          variant="modal"
+          title="I already have this"
+          subtitle={MAIN_ROLE_LABELS[role]}
+        />
+      }
       footer={
         <BottomBar>
           <Button

@@ -11,10 +11,9 @@ import { PressableScale } from '@/shared/components/PressableScale';
 import { ProductImage } from '@/shared/components/ProductImage';
 import { formatItemName } from '@/shared/utils/formatItemName';
 
+import { bindUnits } from '../utils/bindUnits';
 import { OwnershipBadge } from './OwnershipBadge';
 import { RatingMeter } from './RatingMeter';
-
-const IMAGE_SIZE = 64;
 
 interface ComponentCardProps {
   component: PlanComponent;
@@ -24,6 +23,7 @@ interface ComponentCardProps {
 
 export function ComponentCard({ component, hasError, onPress }: ComponentCardProps): ReactElement {
   const { item, title, headline, reason, rating } = component;
+  const hasBadges = hasError || component.ownership !== 'recommended';
 
   return (
     <PressableScale
@@ -34,16 +34,17 @@ export function ComponentCard({ component, hasError, onPress }: ComponentCardPro
     >
       <Card style={styles.card}>
         <View style={layout.row}>
-          <ProductImage item={item} size={IMAGE_SIZE} />
+          <ProductImage item={item} />
           <View style={layout.fill}>
-            <View style={styles.labels}>
-              <AppText variant="label" color="muted">
-                {title}
-              </AppText>
-              <OwnershipBadge component={component} />
-              {hasError && <Badge tone="error" label="Needs a fix" />}
+            <View style={layout.row}>
+              <View style={layout.fill}>
+                <AppText variant="label" color="muted">
+                  {title}
+                </AppText>
+                {headline ? <AppText variant="figure">{headline}</AppText> : null}
+              </View>
+              <Icon name="chevron-forward" size={16} color="muted" />
             </View>
-            {headline ? <AppText variant="figure">{headline}</AppText> : null}
             <AppText
               variant={headline ? 'caption' : 'bodyStrong'}
               color={headline ? 'muted' : 'primary'}
@@ -51,9 +52,14 @@ export function ComponentCard({ component, hasError, onPress }: ComponentCardPro
               {formatItemName(component)}
             </AppText>
           </View>
-          <Icon name="chevron-forward" size={16} color="muted" />
         </View>
-        <AppText color="secondary">{reason}</AppText>
+        {hasBadges && (
+          <View style={layout.wrap}>
+            <OwnershipBadge component={component} />
+            {hasError && <Badge tone="error" label="Needs a fix" />}
+          </View>
+        )}
+        <AppText color="secondary">{bindUnits(reason)}</AppText>
         {rating && <RatingMeter rating={rating} />}
       </Card>
     </PressableScale>
@@ -62,5 +68,4 @@ export function ComponentCard({ component, hasError, onPress }: ComponentCardPro
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm + spacing.xxs },
-  labels: { ...layout.wrap, alignItems: 'center', gap: spacing.xs },
 });

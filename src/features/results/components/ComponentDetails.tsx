@@ -6,6 +6,7 @@ import { GlossaryTerm } from '@/shared/components/GlossaryTerm';
 import { ProductCard } from '@/shared/components/ProductCard';
 import type { GlossaryTermId } from '@/shared/utils/glossary';
 
+import { bindUnits } from '../utils/bindUnits';
 import { CalculationTable } from './CalculationTable';
 import { OwnershipBadge } from './OwnershipBadge';
 import { RatingMeter } from './RatingMeter';
@@ -40,7 +41,7 @@ export function ComponentDetails({ component }: { component: PlanComponent }): R
       <ProductCard item={item} caption={`${qty} in your plan`}>
         <OwnershipBadge component={component} />
       </ProductCard>
-      <AppText color="secondary">{reason}</AppText>
+      <AppText color="secondary">{bindUnits(reason)}</AppText>
       {rating && <RatingMeter rating={rating} />}
       {term && <GlossaryTerm term={term} />}
       {calculation && <CalculationTable steps={calculation} />}

@@ -9,7 +9,7 @@ import { StorageNotices } from '@/shared/components/StorageNotices';
 import { useCart } from '@/shared/hooks/useCart';
 import { usePlan } from '@/shared/hooks/usePlan';
 
-import { DiagnosticBanner } from './DiagnosticBanner';
+import { DiagnosticNotice } from './DiagnosticNotice';
 import { PassedChecks } from './PassedChecks';
 import { PlanTotals } from './PlanTotals';
 
@@ -32,14 +32,14 @@ export function PlanOverview({ project }: { project: Project }): ReactElement {
     <View style={layout.stack}>
       <StorageNotices />
       <ProjectSyncNotice projectId={project.id} />
-      {!hasError && <PassedChecks plan={plan} />}
       {plan.diagnostics.map(omitRepeatedFix).map((diagnostic) => (
-        <DiagnosticBanner
+        <DiagnosticNotice
           key={`${diagnostic.runId}:${diagnostic.message}`}
           project={project}
           diagnostic={diagnostic}
         />
       ))}
+      {!hasError && <PassedChecks plan={plan} />}
       <PlanTotals plan={plan} totalPence={totalPence} />
     </View>
   );

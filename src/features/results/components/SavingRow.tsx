@@ -12,6 +12,8 @@ import { IconTile } from '@/shared/components/IconTile';
 import { getApplianceIcon } from '@/shared/utils/getApplianceIcon';
 import { updateProjectWithUndo } from '@/shared/utils/updateProjectWithUndo';
 
+import { bindUnits } from '../utils/bindUnits';
+
 export function SavingRow({
   projectId,
   saving,
@@ -42,12 +44,12 @@ export function SavingRow({
         </View>
       </View>
       <AppText variant="caption" color="secondary">
-        {tradeOff}
+        {bindUnits(tradeOff)}
       </AppText>
       <View style={layout.row}>
         <View style={styles.effects}>
           {effects.map((effect) => (
-            <Badge key={effect} label={effect} tone="neutral" />
+            <Badge key={effect} label={bindUnits(effect)} tone="neutral" />
           ))}
         </View>
         <Button

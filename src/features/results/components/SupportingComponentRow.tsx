@@ -9,6 +9,7 @@ import { PressableScale } from '@/shared/components/PressableScale';
 import { ProductImage } from '@/shared/components/ProductImage';
 import { formatItemName } from '@/shared/utils/formatItemName';
 
+import { bindUnits } from '../utils/bindUnits';
 import { OwnershipBadge } from './OwnershipBadge';
 import { RatingMeter } from './RatingMeter';
 
@@ -34,7 +35,7 @@ export function SupportingComponentRow({
         <Icon name="chevron-forward" size={16} color="muted" />
       </View>
       <AppText variant="caption" color="secondary">
-        {reason}
+        {bindUnits(reason)}
       </AppText>
       {rating && <RatingMeter rating={rating} />}
     </PressableScale>

@@ -8,8 +8,6 @@ import { testCatalogue } from '@/engine/testing/testCatalogue';
 import { useSavings } from './useSavings';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
-jest.useFakeTimers();
-
 const project = buildProject({ cooking: 'induction' });
 
 function renderSavings({ isFocused = true } = {}) {

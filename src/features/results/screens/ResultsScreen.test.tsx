@@ -9,8 +9,6 @@ import { createPaidOverrides } from '@/testing/cartProjects';
 import { pressButton } from '@/testing/interactions';
 import { renderProjectScreen } from '@/testing/renderProjectScreen';
 
-jest.useFakeTimers();
-
 const CHECKS_PASSED_MESSAGE = 'Cables, fuses and parts all match up';
 
 function renderWithInadequateBattery() {
@@ -86,6 +84,14 @@ describe('ResultsScreen', () => {
 
     expect(screen.getByText('Needs a fix')).toBeOnTheScreen();
     expect(screen.queryByText(CHECKS_PASSED_MESSAGE)).toBeNull();
+  });
+
+  it('shows a warning above the passed checks', async () => {
+    await renderProjectScreen('Results', { usage: 'fulltime', roofAreaM2: 1 });
+
+    const [firstNotice] = screen.getAllByText(/^Roof limits solar|all match up$/);
+
+    expect(firstNotice).toHaveTextContent(/^Roof limits solar/);
   });
 
   it('clears an error with its fix', async () => {

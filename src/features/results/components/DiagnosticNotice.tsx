@@ -11,12 +11,15 @@ import type { ButtonAction } from '@/shared/components/Button';
 import { usePlan } from '@/shared/hooks/usePlan';
 import { updateProjectWithUndo } from '@/shared/utils/updateProjectWithUndo';
 
-interface DiagnosticBannerProps {
+import { bindUnits } from '../utils/bindUnits';
+import { AdviceCard } from './AdviceCard';
+
+interface DiagnosticNoticeProps {
   project: Project;
   diagnostic: Diagnostic;
 }
 
-export function DiagnosticBanner({ project, diagnostic }: DiagnosticBannerProps): ReactElement {
+export function DiagnosticNotice({ project, diagnostic }: DiagnosticNoticeProps): ReactElement {
   const navigation = useNavigation();
   const plan = usePlan(project);
   const projectId = project.id;
@@ -46,12 +49,11 @@ export function DiagnosticBanner({ project, diagnostic }: DiagnosticBannerProps)
     return undefined;
   }
 
-  return (
-    <Banner
-      tone={severity}
-      title={message}
-      message={isRoofLimit ? `${remedy} ${summariseDrivingNeed(project, plan)}` : remedy}
-      action={selectAction()}
-    />
-  );
+  const content = {
+    title: bindUnits(message),
+    message: bindUnits(isRoofLimit ? `${remedy} ${summariseDrivingNeed(project, plan)}` : remedy),
+    action: selectAction(),
+  };
+  if (severity === 'error') return <Banner tone="error" {...content} />;
+  return <AdviceCard tone={severity} {...content} />;
 }
