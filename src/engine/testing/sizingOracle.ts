@@ -6,7 +6,7 @@ import type { Appliance } from '../project/appliance.schema';
 import type { Project } from '../project/project.schema';
 import { testCatalogue } from './testCatalogue';
 
-export const TOLERANCE = 1e-7;
+const TOLERANCE = 1e-7;
 
 function sum(values: number[]) {
   return values.reduce((total, value) => total + value, 0);

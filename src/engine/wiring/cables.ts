@@ -12,7 +12,7 @@ import type {
 } from './wiring.types';
 
 /** A `Run`, or a fixed length that the builder does not measure. */
-export interface Route {
+interface Route {
   id: string | null;
   circuitId: CircuitId;
   lengthM: number;

@@ -15,7 +15,7 @@ import type { WiringNode } from '../wiring.types';
 import { addDataLead, createDataPort } from './dataLeads';
 import type { SeriesDevice } from './mainCircuit';
 
-export interface Shunt extends SeriesDevice {
+interface Shunt extends SeriesDevice {
   supply: Branch;
 }
 
