@@ -1,13 +1,13 @@
 import { AccessibilityInfo } from 'react-native';
 
+import { advanceTime } from '@/testing/interactions';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { Banner } from './Banner';
 
 test('announces an error', async () => {
-  await renderWithProviders(
-    <Banner tone="error" title="Card declined." message="Try another card." />,
-  );
+  renderWithProviders(<Banner tone="error" title="Card declined." message="Try another card." />);
+  await advanceTime(0);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Card declined. Try another card.',
@@ -15,7 +15,8 @@ test('announces an error', async () => {
 });
 
 test('does not announce a note', async () => {
-  await renderWithProviders(<Banner tone="info" message="Cable comes in a wiring kit." />);
+  renderWithProviders(<Banner tone="info" message="Cable comes in a wiring kit." />);
+  await advanceTime(0);
 
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
     'Cable comes in a wiring kit.',

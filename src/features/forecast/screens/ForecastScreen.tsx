@@ -76,6 +76,10 @@ export function ForecastScreen({ project }: { project: Project }): ReactElement 
       <SectionLabel label="What this counts" />
       <DailyUseCard dailyUse={dailyUse} />
       <AppText variant="caption" color="muted">
+        “Your system” sizes the battery for your appliances alone, with no charging, so its days
+        differ from these.
+      </AppText>
+      <AppText variant="caption" color="muted">
         Sunshine figures are monthly averages, so real days will be better or worse. The trip starts
         with a full battery, kept warm enough to charge. {REGIONS[conditions.regionId].caveat}
       </AppText>

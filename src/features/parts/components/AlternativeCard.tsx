@@ -54,6 +54,7 @@ export function AlternativeCard({
       }
     >
       {isSelected &&
+        diagnostics.length > 0 &&
         diagnostics.map(({ severity, message }) => (
           <Banner key={message} tone={severity} message={message} />
         ))}

@@ -6,6 +6,7 @@ import { buildKettle, buildProject } from '@/engine/testing/buildProject';
 import { writeStoredValue } from '@/lib/storage';
 import { QUIZ_DRAFT_KEY } from '@/shared/hooks/useQuizDraft';
 import { PROJECT_LIMIT_MESSAGE } from '@/stores/projectStore';
+import { useSyncStore } from '@/stores/syncStore';
 import { listStoredProjects, seedProjects, seedSession } from '@/stores/testing/seedStores';
 import { buildQuizDraft } from '@/testing/buildQuizDraft';
 import { pressButton } from '@/testing/interactions';
@@ -24,6 +25,7 @@ test('opens the quiz from the empty state', async () => {
 test('does not report an empty account before its first download', async () => {
   onlineManager.setOnline(false);
   seedSession();
+  useSyncStore.setState({ hasDownloaded: false });
 
   await renderApp('Tabs');
 

@@ -8,10 +8,12 @@ import type { Project } from '@/engine/project/project.schema';
 import { applyChanges } from '@/engine/project/projectChange';
 import { Banner } from '@/shared/components/Banner';
 import type { ButtonAction } from '@/shared/components/Button';
+import { useCatalogue } from '@/shared/hooks/useCatalogue';
 import { usePlan } from '@/shared/hooks/usePlan';
 import { updateProjectWithUndo } from '@/shared/utils/updateProjectWithUndo';
 
 import { bindUnits } from '../utils/bindUnits';
+import { describeFixCost } from '../utils/describeFixCost';
 import { AdviceCard } from './AdviceCard';
 
 interface DiagnosticNoticeProps {
@@ -22,6 +24,7 @@ interface DiagnosticNoticeProps {
 export function DiagnosticNotice({ project, diagnostic }: DiagnosticNoticeProps): ReactElement {
   const navigation = useNavigation();
   const plan = usePlan(project);
+  const catalogue = useCatalogue();
   const projectId = project.id;
   const { code, severity, message, remedy, fix, runId } = diagnostic;
   const isRoofLimit = code === ROOF_LIMITS_SOLAR_CODE;
@@ -49,9 +52,14 @@ export function DiagnosticNotice({ project, diagnostic }: DiagnosticNoticeProps)
     return undefined;
   }
 
+  const sentences = [
+    remedy,
+    isRoofLimit && summariseDrivingNeed(project, plan),
+    fix && describeFixCost(project, catalogue, fix),
+  ];
   const content = {
     title: bindUnits(message),
-    message: bindUnits(isRoofLimit ? `${remedy} ${summariseDrivingNeed(project, plan)}` : remedy),
+    message: bindUnits(sentences.filter(Boolean).join(' ')),
     action: selectAction(),
   };
   if (severity === 'error') return <Banner tone="error" {...content} />;

@@ -64,6 +64,7 @@ export function ResultsList({ project, onSelectComponent }: ResultsListProps): R
       key={errors.length}
       sections={buildComponentSections(plan.components)}
       stickySectionHeadersEnabled={false}
+      windowSize={5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<PlanOverview project={project} />}
       ListHeaderComponentStyle={styles.block}

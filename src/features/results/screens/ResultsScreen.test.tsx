@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { formatPence } from '@/engine/format';
 import { customBatterySchema } from '@/engine/project/partChoice.schema';
 import { findSavings } from '@/engine/savings/findSavings';
 import { buildKettle } from '@/engine/testing/buildProject';
@@ -100,6 +101,17 @@ describe('ResultsScreen', () => {
     await pressButton(/^Switch to .*Lithium/);
 
     expect(screen.getByText(CHECKS_PASSED_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('states the cost of a fix before it is applied', async () => {
+    const { project, getProject } = await renderWithInadequateBattery();
+    const [remedyText] = screen.getByText(/The change below/).children;
+
+    await pressButton(/^Switch to .*Lithium/);
+
+    const costPence =
+      buildProjectCart(getProject()).totalPence - buildProjectCart(project).totalPence;
+    expect(remedyText).toContain(`adds ${formatPence(costPence)}.`);
   });
 
   it('returns an owned part to the recommendation', async () => {

@@ -53,6 +53,7 @@ export function CartList({ projectId, cart, header, footer }: CartListProps): Re
     <SwipeListView<CartEntry>
       useSectionList
       sections={buildCartSections(cart)}
+      windowSize={5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
