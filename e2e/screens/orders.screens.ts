@@ -8,7 +8,7 @@ import {
 
 import { seedGuestSession, signIn } from '../support/auth';
 import { captureScreen } from '../support/captureScreen';
-import { openCart, openReviewStep, payByCard } from '../support/checkout';
+import { openCardPage, openCart, openReviewStep, payByCard } from '../support/checkout';
 import { API_URL } from '../support/environment';
 import { seedProject } from '../support/projects';
 import { test } from '../support/test';

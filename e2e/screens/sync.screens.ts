@@ -39,14 +39,6 @@ test('sync: saving', async ({ page }) => {
   await captureScreen(page, 'sync-saving');
 });
 
-test('sync: failed first download', async ({ page }) => {
-  await signIn(page);
-  await page.route(`${API_URL}/projects`, (route) => route.abort());
-  await page.goto('/builds');
-  await expect(page.getByText('We can’t check your account yet')).toBeVisible();
-  await captureScreen(page, 'sync-download-error');
-});
-
 test('sync: project from a newer app', async ({ page }) => {
   const json = { items: [{ id: 'boat', usage: 'narrowboat' }], deletedIds: [] };
   await signIn(page);

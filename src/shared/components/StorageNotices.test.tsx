@@ -2,8 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { recordStore } from '@/stores/projectStore';
 import { useSessionStore } from '@/stores/sessionStore';
-import { useSyncStore } from '@/stores/syncStore';
-import { seedSession, TEST_USER } from '@/stores/testing/seedStores';
+import { TEST_USER } from '@/stores/testing/seedStores';
 import { renderApp } from '@/testing/renderApp';
 
 it('reports the count of unreadable records', async () => {
@@ -30,13 +29,4 @@ it('opens sign-in from the expired-session banner', async () => {
   await userEvent.press(screen.getByText('You’ve been signed out'));
 
   expect(navigation.getCurrentRoute()?.name).toBe('SignIn');
-});
-
-it('explains an empty list when the first download has failed', async () => {
-  seedSession();
-  useSyncStore.setState({ hasDownloaded: false, hasFailed: true });
-
-  await renderApp('Tabs');
-
-  expect(screen.getByText('We can’t check your account yet')).toBeOnTheScreen();
 });

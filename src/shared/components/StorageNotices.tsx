@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { formatCount } from '@/engine/format';
-import { recordStore, saveProjects, useRecordSelector } from '@/stores/projectStore';
+import { recordStore, saveProjects } from '@/stores/projectStore';
 import { useSessionStore } from '@/stores/sessionStore';
-import { useSyncStore } from '@/stores/syncStore';
 
-import { useSyncStatus } from '../hooks/useSyncStatus';
 import { Banner } from './Banner';
 
 /** Banners for the conditions that put builds at risk. Renders nothing when there is none. */
@@ -16,7 +14,6 @@ export function StorageNotices(): ReactElement {
   const hasSaveError = useStore(recordStore, (state) => state.saveError !== null);
   const unreadableCount = useStore(recordStore, (state) => state.unreadableCount);
   const isSessionExpired = useSessionStore((state) => state.expiredUser !== null);
-  const isEmpty = useRecordSelector((records) => records.length === 0);
 
   return (
     <>
@@ -36,7 +33,6 @@ export function StorageNotices(): ReactElement {
           onDismiss={() => recordStore.setState({ unreadableCount: 0 })}
         />
       )}
-      {isEmpty && <DownloadFailureNotice />}
       {isSessionExpired && (
         <Banner
           tone="info"
@@ -47,21 +43,5 @@ export function StorageNotices(): ReactElement {
         />
       )}
     </>
-  );
-}
-
-/** Keeps an empty list from suggesting that the account's projects are lost. */
-function DownloadFailureNotice(): ReactElement | null {
-  const status = useSyncStatus();
-  const hasDownloaded = useSyncStore((state) => state.hasDownloaded);
-  if (hasDownloaded || (status !== 'offline' && status !== 'retrying')) return null;
-
-  return (
-    <Banner
-      tone="warning"
-      icon="cloud-offline"
-      title="We can’t check your account yet"
-      message="Any builds saved there will appear as soon as we can reach it."
-    />
   );
 }

@@ -41,7 +41,7 @@ export function OrderCard({ order }: { order: OrderResponse }): ReactElement {
           <View style={layout.fill}>
             <View style={styles.title}>
               <View style={layout.fill}>
-                <AppText variant="bodyStrong" numberOfLines={1}>
+                <AppText variant="bodyStrong" numberOfLines={2}>
                   {order.projectName}
                 </AppText>
               </View>
