@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { type Catalogue, indexCatalogue } from '@/engine/catalogue/catalogue';
-import { MONITOR_TIERS, SYSTEM_TIERS } from '@/engine/project/project.schema';
 import { createProjectFromAnswers, type QuizAnswers } from '@/engine/project/quizAnswers';
 import type { CatalogueItem } from '@/lib/generated/api';
 import snapshot from '@/lib/generated/catalogue.json';
@@ -20,6 +19,13 @@ const TRIAL_ANSWERS: QuizAnswers = {
   cooking: 'induction',
   alternatorA: 180,
 };
+
+/** Each tier once, because the trial runs after every change of stock. */
+const TRIAL_TIERS = [
+  { systemTier: 'budget', monitorTier: 'shunt' },
+  { systemTier: 'premium', monitorTier: 'compact' },
+  { systemTier: 'topspec', monitorTier: 'touchscreen' },
+] as const;
 
 const responseSchema = z.object({ items: catalogueItemsSchema });
 const snapshotItemsByCategory = new Map(snapshot.items.map((item) => [item.category, item]));
@@ -41,10 +47,8 @@ function isReadable(item: CatalogueItem): boolean {
 /** The engine throws when a part that every system needs is absent. */
 function assertPlannable(catalogue: Catalogue): void {
   const project = createProjectFromAnswers({ id: 'trial', name: 'Trial' }, TRIAL_ANSWERS);
-  for (const systemTier of SYSTEM_TIERS) {
-    for (const monitorTier of MONITOR_TIERS) {
-      getCart({ ...project, systemTier, monitorTier }, catalogue);
-    }
+  for (const tiers of TRIAL_TIERS) {
+    getCart({ ...project, ...tiers }, catalogue);
   }
 }
 
