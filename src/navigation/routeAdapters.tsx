@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import type { Project } from '@/engine/project/project.schema';
-import { useUnfocusedDebounce } from '@/shared/hooks/useUnfocusedDebounce';
+import { useUnfocusedDebounceMs } from '@/shared/hooks/useUnfocusedDebounceMs';
 import { useProject } from '@/stores/projectStore';
 
 import { MissingProjectScreen } from './MissingProjectScreen';
@@ -23,7 +23,7 @@ export function withProject<Params extends object>(
   ScreenComponent: (props: Params & { project: Project }) => ReactElement | null,
 ): RouteComponent<Omit<Params, 'project'> & ProjectParams> {
   return function ProjectRoute({ route }): ReactElement {
-    const project = useUnfocusedDebounce(useProject(route.params.projectId));
+    const project = useProject(route.params.projectId, useUnfocusedDebounceMs());
     if (!project) {
       return <MissingProjectScreen />;
     }

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { LIMITS } from '@/engine/project/limits';
@@ -12,6 +11,7 @@ import type { ProjectRecord, RecordMap } from './records/projectRecord.schema';
 import { RecordPersister } from './records/recordPersister';
 import { createRecordStore, setRecord } from './records/recordStore';
 import { selectOwnerId, useSessionStore } from './sessionStore';
+import { useDebouncedStore } from './useDebouncedStore';
 
 export const PROJECT_LIMIT_MESSAGE = `You can keep up to ${LIMITS.projectCount.max} builds. Delete one to make room.`;
 
@@ -48,28 +48,35 @@ function getVisibleRecord(projectId: string): ProjectRecord | undefined {
 }
 
 /** Subscribes to a value derived from the visible records, compared shallowly. */
-export function useRecordSelector<Value>(select: (records: ProjectRecord[]) => Value): Value {
+export function useRecordSelector<Value>(
+  select: (records: ProjectRecord[]) => Value,
+  debounceMs = 0,
+): Value {
   const ownerId = useSessionStore(selectOwnerId);
-  return useStore(
+  return useDebouncedStore(
     recordStore,
     useShallow(({ records }) => select(filterVisibleRecords(records, ownerId))),
+    debounceMs,
   );
 }
 
 /** The visible records, last edited first. */
-export function useProjectRecords(): ProjectRecord[] {
+export function useProjectRecords(debounceMs = 0): ProjectRecord[] {
   // Timestamps are normalised to UTC, so that string order is time order.
-  return useRecordSelector((records) =>
-    records.sort((a, b) => Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt)),
+  return useRecordSelector(
+    (records) =>
+      records.sort((a, b) => Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt)),
+    debounceMs,
   );
 }
 
 /** The result keeps its identity while only sync metadata changes. */
-export function useProject(projectId: string): Project | undefined {
+export function useProject(projectId: string, debounceMs = 0): Project | undefined {
   const ownerId = useSessionStore(selectOwnerId);
-  return useStore(
+  return useDebouncedStore(
     recordStore,
     ({ records }) => findVisibleRecord(records, ownerId, projectId)?.project,
+    debounceMs,
   );
 }
 

@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useDeferredValue, useMemo } from 'react';
 
 import { SYSTEM_TIERS, type SystemTier } from '@/engine/project/project.schema';
 import { setSystemTier } from '@/engine/project/projectChange';
@@ -12,7 +11,7 @@ const PRICE_DEBOUNCE_MS = 300;
 /** Prices the cart in each system tier. Debounced, so that a toggle does not wait for three plans. */
 export function useTierPrices(projectId: string): { tier: SystemTier; totalPence: number }[] {
   const catalogue = useCatalogue();
-  const [project] = useDebounce(useProject(projectId), PRICE_DEBOUNCE_MS);
+  const project = useDeferredValue(useProject(projectId, PRICE_DEBOUNCE_MS));
 
   return useMemo(() => {
     if (!project) return [];

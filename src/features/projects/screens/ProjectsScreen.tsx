@@ -9,7 +9,7 @@ import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
 import { StorageNotices } from '@/shared/components/StorageNotices';
 import { SyncStatusLabel } from '@/shared/components/SyncStatusLabel';
-import { useUnfocusedDebounce } from '@/shared/hooks/useUnfocusedDebounce';
+import { useUnfocusedDebounceMs } from '@/shared/hooks/useUnfocusedDebounceMs';
 import { useProjectRecords } from '@/stores/projectStore';
 
 import { NewProjectButton } from '../components/NewProjectButton';
@@ -22,7 +22,7 @@ import { QuizDraftCard } from '../components/QuizDraftCard';
 const CARD_BATCH_SIZE = 4;
 
 export function ProjectsScreen(): ReactElement {
-  const records = useUnfocusedDebounce(useProjectRecords());
+  const records = useProjectRecords(useUnfocusedDebounceMs());
   const listRef = useRef<FlatList>(null);
   const [menu, setMenu] = useState<{ project: Project; visible: boolean } | null>(null);
   useScrollToTop(listRef);
