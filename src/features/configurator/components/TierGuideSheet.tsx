@@ -25,7 +25,7 @@ export function TierGuideSheet({ visible, onClose }: TierGuideSheetProps): React
         <ListRow
           icon="wallet-outline"
           title={SYSTEM_TIER_LABELS.budget}
-          subtitle="Simple lithium batteries, a separate inverter and mains charger, and plain busbars."
+          subtitle="Simple lithium batteries, a separate inverter and mains charger, and the cheapest busbars that fit."
         />
         <ListRow
           icon="star-outline"

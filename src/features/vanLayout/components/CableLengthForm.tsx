@@ -70,9 +70,6 @@ export function CableLengthForm({ projectId, run, errors }: CableLengthFormProps
         </AppText>
         <LengthSourceBadge source={run.lengthSource} />
       </View>
-      {errors.map(({ message, remedy }) => (
-        <Banner key={message} tone="error" title={remedy} message={message} />
-      ))}
       <FormNumberField
         autoFocus
         control={control}
@@ -81,6 +78,9 @@ export function CableLengthForm({ projectId, run, errors }: CableLengthFormProps
         unit="m"
         onSubmitEditing={() => submitLength()}
       />
+      {errors.map(({ message, remedy }) => (
+        <Banner key={message} tone="error" title={remedy} message={message} />
+      ))}
       <MeasuringGuide />
       {isMeasured && (
         <Button

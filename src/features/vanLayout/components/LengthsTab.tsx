@@ -29,6 +29,7 @@ export function LengthsTab({ project }: { project: Project }): ReactElement {
   return (
     <SectionList
       sections={sections}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
       ListHeaderComponent={
