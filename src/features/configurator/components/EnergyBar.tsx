@@ -2,11 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { selectSystem } from '@/engine/components/selectSystem';
 import { colors, layout, radii, shadows, sizes, spacing } from '@/lib/theme';
 import { Button } from '@/shared/components/Button';
-import { useCatalogue } from '@/shared/hooks/useCatalogue';
-import { useProject } from '@/stores/projectStore';
 
 import { EnergyBreakdown } from './EnergyBreakdown';
 import { EnergyFigures } from './EnergyFigures';
@@ -16,20 +13,15 @@ interface EnergyBarProps {
   onOpenResults: () => void;
 }
 
-export function EnergyBar({ projectId, onOpenResults }: EnergyBarProps): ReactElement | null {
+export function EnergyBar({ projectId, onOpenResults }: EnergyBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width < sizes.regularWidth;
-  const catalogue = useCatalogue();
-  const project = useProject(projectId);
-  if (!project) return null;
-  // The bar needs no wiring, which is most of the cost of a full plan.
-  const { energy, sizing } = selectSystem(project, catalogue);
 
   return (
     <View style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.md) }]}>
-      <EnergyBreakdown energy={energy} />
+      <EnergyBreakdown projectId={projectId} />
       <View style={styles.summary}>
-        <EnergyFigures sizing={sizing} />
+        <EnergyFigures projectId={projectId} />
         <Button
           label="Results"
           size="compact"

@@ -2,18 +2,20 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { APPLIANCE_GROUP_LABELS } from '@/engine/appliances/standardAppliances';
-import type { Energy } from '@/engine/energy/dailyEnergy';
+import { calculateEnergy } from '@/engine/energy/dailyEnergy';
 import { formatList, formatNumber } from '@/engine/format';
 import { colors, layout, radii, spacing } from '@/lib/theme';
+import { useProject } from '@/stores/projectStore';
 
 import { GROUP_COLORS } from '../utils/groupColors';
 
 const SEGMENT_HEIGHT = 6;
 
 /** A stacked bar of daily energy by appliance group. */
-export function EnergyBreakdown({ energy }: { energy: Energy }): ReactElement {
+export function EnergyBreakdown({ projectId }: { projectId: string }): ReactElement {
   // The figures beside it paint first.
-  const byGroup = useDeferredValue(energy.byGroup);
+  const project = useDeferredValue(useProject(projectId));
+  const { byGroup } = calculateEnergy(project?.appliances ?? []);
   const descriptions = byGroup.map(
     ({ group, dailyWh }) => `${APPLIANCE_GROUP_LABELS[group]} ${formatNumber(dailyWh)} Wh`,
   );

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { selectSystem } from '@/engine/components/selectSystem';
 import { formatNumber } from '@/engine/format';
-import type { Sizing } from '@/engine/plan.types';
 import type { TextColor } from '@/lib/theme';
 import { AnimatedNumber } from '@/shared/components/AnimatedNumber';
 import { AppText } from '@/shared/components/AppText';
+import { useCatalogue } from '@/shared/hooks/useCatalogue';
 import { useChangeAnnouncement } from '@/shared/hooks/useChangeAnnouncement';
+import { useProject } from '@/stores/projectStore';
 
 interface LiveFigureProps {
   value: number;
@@ -36,8 +38,13 @@ function LiveFigure({ value, unit, caption, color }: LiveFigureProps): ReactElem
   );
 }
 
-export function EnergyFigures({ sizing }: { sizing: Sizing }): ReactElement {
-  const { dailyWh, batteryAh } = sizing;
+export function EnergyFigures({ projectId }: { projectId: string }): ReactElement {
+  const catalogue = useCatalogue();
+  const project = useProject(projectId);
+  // The figures need no wiring, which is most of the cost of a full plan.
+  const { dailyWh, batteryAh } = project
+    ? selectSystem(project, catalogue).sizing
+    : { dailyWh: 0, batteryAh: 0 };
   useChangeAnnouncement(
     `${formatNumber(dailyWh)} Wh each day, ${formatNumber(batteryAh)} Ah battery`,
   );
