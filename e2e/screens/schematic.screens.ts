@@ -2,7 +2,6 @@ import { topSpecInduction, vanWithRedRun } from '@/engine/schematic/testing/samp
 import { buildAppliance } from '@/engine/testing/buildProject';
 
 import { captureScreen } from '../support/captureScreen';
-import { scrollToElement } from '../support/planning';
 import { seedProject } from '../support/projects';
 import { openUnlockedSchematic, tapDiagramText } from '../support/schematic';
 import { expect, test } from '../support/test';
@@ -51,6 +50,9 @@ test('schematic with a red run and long names', async ({ page }) => {
   await captureScreen(page, 'schematic-red-run');
 
   await page.getByRole('radio', { name: 'Cables' }).click();
-  await scrollToElement(page, page.getByRole('button', { name: /needs attention/ }).first());
+  await page
+    .getByRole('button', { name: /needs attention/ })
+    .first()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'schematic-red-run-table');
 });

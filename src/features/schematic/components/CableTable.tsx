@@ -56,7 +56,6 @@ export function CableTable({
         offsetRef.current = nativeEvent.contentOffset.y;
       }}
       sections={sections}
-      windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
