@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
 import type { Plan } from '@/engine/plan.types';
@@ -13,30 +13,28 @@ import { type CableActions, CableRow } from './CableRow';
 /** The mean of rows, section headers and empty section footers is at least this. */
 const MIN_CELL_HEIGHT = 40;
 const VISIBLE_CELL_COUNT = 14;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface CableTableProps extends CableActions {
   plan: Plan;
   header: ReactElement;
   /** The scroll offset to restore, so that a builder resumes at the row that they opened. */
   initialOffset: number;
-  onUnmount: (offset: number) => void;
+  onOffsetChange: (offset: number) => void;
 }
 
 export function CableTable({
   plan,
   header,
   initialOffset,
-  onUnmount,
+  onOffsetChange,
   ...actions
 }: CableTableProps): ReactElement {
   const listRef = useRef<SectionList<Cable, { name: string }>>(null);
-  /** Null until the first scroll event. */
-  const offsetRef = useRef<number | null>(null);
-  const reportOffset = useEffectEvent(() => onUnmount(offsetRef.current ?? initialOffset));
-  useEffect(() => () => reportOffset(), []);
+  const hasScrolledRef = useRef(false);
 
   const restoreOffset = (): void => {
-    if (offsetRef.current === null) {
+    if (!hasScrolledRef.current) {
       listRef.current?.getScrollResponder()?.scrollTo({ y: initialOffset, animated: false });
     }
   };
@@ -52,8 +50,10 @@ export function CableTable({
       testID="cable-table"
       initialNumToRender={Math.ceil(initialOffset / MIN_CELL_HEIGHT) + VISIBLE_CELL_COUNT}
       onContentSizeChange={restoreOffset}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       onScroll={({ nativeEvent }) => {
-        offsetRef.current = nativeEvent.contentOffset.y;
+        hasScrolledRef.current = true;
+        onOffsetChange(nativeEvent.contentOffset.y);
       }}
       sections={sections}
       stickySectionHeadersEnabled={false}

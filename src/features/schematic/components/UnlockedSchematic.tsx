@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Plan } from '@/engine/plan.types';
@@ -45,6 +45,7 @@ export function UnlockedSchematic({
   const pdfExport = usePdfExport(project, plan);
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('diagram');
   const [tableOffset, setTableOffset] = useState(0);
+  const liveTableOffsetRef = useRef(0);
   const [destination, setDestination] = useState<Point | null>(null);
   const [selection, setSelection] = useState<DiagramSelection | null>(
     initialCableId ? { kind: 'cable', id: initialCableId } : null,
@@ -58,9 +59,15 @@ export function UnlockedSchematic({
   const closeDetails = (): void => setSelection(null);
   const editLength = (runId: string): void =>
     navigation.navigate('CableLength', { projectId: project.id, runId });
+  const changeTab = (nextTab: typeof tab): void => {
+    if (tab === 'cables') {
+      setTableOffset(liveTableOffsetRef.current);
+    }
+    setTab(nextTab);
+  };
   const openCable = (id: string): void => {
     setSelection({ kind: 'cable', id });
-    setTab('diagram');
+    changeTab('diagram');
   };
 
   const renderFooter = (): ReactElement => {
@@ -112,7 +119,7 @@ export function UnlockedSchematic({
       footer={renderFooter()}
     >
       <View style={styles.toolbar}>
-        <SegmentedControl label="View" options={TABS} value={tab} onChange={setTab} />
+        <SegmentedControl label="View" options={TABS} value={tab} onChange={changeTab} />
         {tab === 'diagram' && !hasDetails && errorBanner}
       </View>
       <MeasuredCanvas isHidden={tab !== 'diagram'}>
@@ -133,7 +140,9 @@ export function UnlockedSchematic({
           plan={plan}
           header={errorBanner}
           initialOffset={tableOffset}
-          onUnmount={setTableOffset}
+          onOffsetChange={(offset) => {
+            liveTableOffsetRef.current = offset;
+          }}
           onOpenCable={openCable}
           onEditLength={editLength}
         />
