@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Plan } from '@/engine/plan.types';
@@ -44,8 +44,8 @@ export function UnlockedSchematic({
   const schematic = useMemo(() => layoutSchematic(plan), [plan]);
   const pdfExport = usePdfExport(project, plan);
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('diagram');
-  const [tableOffset, setTableOffset] = useState(0);
-  const liveTableOffsetRef = useRef(0);
+  // The table mounts on first use and then stays, collapsed, so that it keeps its scroll offset.
+  const [isTableMounted, setIsTableMounted] = useState(false);
   const [destination, setDestination] = useState<Point | null>(null);
   const [selection, setSelection] = useState<DiagramSelection | null>(
     initialCableId ? { kind: 'cable', id: initialCableId } : null,
@@ -60,9 +60,7 @@ export function UnlockedSchematic({
   const editLength = (runId: string): void =>
     navigation.navigate('CableLength', { projectId: project.id, runId });
   const changeTab = (nextTab: typeof tab): void => {
-    if (tab === 'cables') {
-      setTableOffset(liveTableOffsetRef.current);
-    }
+    setIsTableMounted(isTableMounted || nextTab === 'cables');
     setTab(nextTab);
   };
   const openCable = (id: string): void => {
@@ -135,22 +133,25 @@ export function UnlockedSchematic({
           />
         )}
       </MeasuredCanvas>
-      {tab === 'cables' && (
-        <CableTable
-          plan={plan}
-          header={errorBanner}
-          initialOffset={tableOffset}
-          onOffsetChange={(offset) => {
-            liveTableOffsetRef.current = offset;
-          }}
-          onOpenCable={openCable}
-          onEditLength={editLength}
-        />
+      {isTableMounted && (
+        <View
+          aria-hidden={tab !== 'cables'}
+          style={[styles.table, tab !== 'cables' && styles.collapsed]}
+        >
+          <CableTable
+            plan={plan}
+            header={errorBanner}
+            onOpenCable={openCable}
+            onEditLength={editLength}
+          />
+        </View>
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  table: { flex: 1, overflow: 'hidden' },
+  collapsed: { maxHeight: 0 },
   toolbar: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
 });
